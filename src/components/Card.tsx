@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { mergeClassNames } from './mergeClassNames';
+
+export function Card({ className, ...viewProps }: ViewProps): ReactElement {
+  return <View className={mergeClassNames('rounded-card bg-surface p-4', className)} {...viewProps} />;
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import type { Part, Take } from '@/domain/model';
+import { getPartColor } from '@/theme/colors';
+
+import { formatDuration } from './formatting';
+import { TakeThumbnail } from './TakeThumbnail';
+
+interface TakeTileProps extends ViewProps {
+  take: Take;
+  part: Part;
+}
+
+/** A thumbnail with the take's code and trimmed duration. `children` are drawn over the image. */
+export function TakeTile({ take, part, children, ...viewProps }: TakeTileProps): ReactElement {
+  return (
+    <TakeThumbnail take={take} {...viewProps}>
+      {children}
+      <View className="absolute inset-x-0 bottom-0 flex-row flex-wrap justify-between gap-x-1 bg-surface/90 px-1.5 py-1">
+        <AppText variant="micro" className="font-mono" style={{ color: getPartColor(part.colorIndex) }}>
+          {part.code}
+          {take.index}
+        </AppText>
+        <AppText variant="micro">{formatDuration(take.trimEndMs - take.trimStartMs)}</AppText>
+      </View>
+    </TakeThumbnail>
+  );
+}

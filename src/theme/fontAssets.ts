@@ -1,0 +1,15 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { JetBrainsMono_700Bold } from '@expo-google-fonts/jetbrains-mono/700Bold';
+
+import { fontFamilies } from './typography';
+
+export const fontAssets = {
+  [fontFamilies.inter]: Inter_400Regular,
+  [fontFamilies['inter-medium']]: Inter_500Medium,
+  [fontFamilies['inter-semibold']]: Inter_600SemiBold,
+  [fontFamilies['inter-bold']]: Inter_700Bold,
+  [fontFamilies.mono]: JetBrainsMono_700Bold,
+};
