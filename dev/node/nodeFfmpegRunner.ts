@@ -13,10 +13,13 @@ const OUTPUT_TIME_PATTERN = /^out_time_us=(\d+)$/;
 async function runProgram<Output>(
   program: string,
   commandArguments: readonly string[],
-  signal: AbortSignal | undefined,
+  { signal, workingDirectory }: { signal?: AbortSignal; workingDirectory?: string },
   readOutput: (stdout: Readable) => Promise<Output>,
 ): Promise<FfmpegResult & { output: Output }> {
-  const child = spawn(program, commandArguments, { stdio: ['ignore', 'pipe', 'pipe'] });
+  const child = spawn(program, commandArguments, {
+    cwd: workingDirectory,
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
   const killChild = (): boolean => child.kill('SIGKILL');
   signal?.addEventListener('abort', killChild);
   if (signal?.aborted) killChild();
@@ -40,17 +43,18 @@ async function forwardProgress(stdout: Readable, onProgress: FfmpegRunOptions['o
 }
 
 /** Runs the `ffmpeg` and `ffprobe` programs found on `PATH`. */
-export function createNodeFfmpegRunner(): FfmpegRunner {
+export function createNodeFfmpegRunner(workingDirectory?: string): FfmpegRunner {
   return {
     async runFfmpeg(commandArguments, { signal, onProgress } = {}) {
       const { exitCode, log } = await runProgram(
         'ffmpeg',
         ['-progress', 'pipe:1', ...commandArguments],
-        signal,
+        { signal, workingDirectory },
         (stdout) => forwardProgress(stdout, onProgress),
       );
       return { exitCode, log };
     },
-    runFfprobe: (commandArguments, { signal } = {}) => runProgram('ffprobe', commandArguments, signal, text),
+    runFfprobe: (commandArguments, { signal } = {}) =>
+      runProgram('ffprobe', commandArguments, { signal, workingDirectory }, text),
   };
 }

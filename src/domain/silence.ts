@@ -7,7 +7,7 @@ export const LEVEL_WINDOW_MS = 20;
 export const SILENCE_THRESHOLD_DB = -40;
 const PADDING_MS = 80;
 
-function isAudible(levelDb: number): boolean {
+export function isAudible(levelDb: number): boolean {
   return levelDb >= SILENCE_THRESHOLD_DB;
 }
 

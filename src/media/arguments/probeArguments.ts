@@ -1,0 +1,43 @@
+import { buildSourceInput } from './sourceInput';
+import { formatSeconds } from './timing';
+
+const SOURCE_ENTRIES = [
+  'format=format_name,start_time,duration',
+  'format_tags=major_brand',
+  'stream=index,codec_type,start_time,duration,nb_frames,nb_read_packets,sample_fmt,channels',
+  'stream=width,height,sample_aspect_ratio,pix_fmt,field_order',
+  'stream=color_range,color_space,color_transfer,color_primaries',
+  'stream_disposition=attached_pic',
+  'stream_side_data=rotation',
+].join(':');
+
+const OUTPUT_ENTRIES =
+  'stream=index,codec_type,codec_name,width,height,duration,nb_read_packets,nb_read_frames,extradata_hash';
+
+export function buildSourceProbeArguments(absolutePath: string, options: readonly string[]): string[] {
+  return [...options, '-show_entries', SOURCE_ENTRIES, '-of', 'json', ...buildSourceInput(absolutePath)];
+}
+
+/** Lists the packets from the container timestamp `fromMs`, or all packets when it is not positive. */
+export function buildPacketProbeArguments(absolutePath: string, fromMs: number): string[] {
+  return [
+    fromMs > 0 ? ['-read_intervals', `${formatSeconds(fromMs)}%`] : [],
+    ['-show_entries', 'packet=stream_index,pts_time,dts_time,duration_time'],
+    ['-of', 'json=compact=1'],
+    buildSourceInput(absolutePath),
+  ].flat();
+}
+
+/** Reads the header and every packet of an MP4 file that the app wrote, without decoding. */
+export function buildOutputProbeArguments(absolutePath: string): string[] {
+  return [
+    ['-nofind_stream_info', '-count_packets'],
+    ['-show_data_hash', 'MD5', '-show_entries', OUTPUT_ENTRIES],
+    ['-of', 'json', '-i', absolutePath],
+  ].flat();
+}
+
+/** Decodes every frame of a file that the app wrote. */
+export function buildDecodeProbeArguments(absolutePath: string): string[] {
+  return ['-count_frames', '-show_entries', OUTPUT_ENTRIES, '-of', 'json', '-i', absolutePath];
+}

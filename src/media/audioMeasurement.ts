@@ -1,0 +1,87 @@
+import type { LoudnessMeasurement } from '@/domain/loudness';
+import type { SandboxPath } from '@/domain/sandboxPaths';
+import { LEVEL_WINDOW_MS } from '@/domain/silence';
+
+import {
+  buildSegmentLevelArguments,
+  buildSegmentLoudnessArguments,
+  buildSourceLevelArguments,
+} from './arguments/audioArguments';
+import type { MediaContext } from './execution/mediaContext';
+import { runInWorkDirectory } from './execution/workDirectory';
+import type { Source } from './source/source';
+
+/** Stands for digital silence, whose level is negative infinity. */
+const MIN_LEVEL_DB = -100;
+/** `ebur128` prints linear peaks with three decimals. */
+const PEAK_ROUNDING_ERROR = 0.0005;
+
+const LEVEL_PATTERN = /^lavfi\.astats\.Overall\.RMS_level=(.+)$/gm;
+const INTEGRATED_LOUDNESS_PATTERN = /^lavfi\.r128\.I=(.+)$/gm;
+const TRUE_PEAK_PATTERN = /^lavfi\.r128\.true_peaks_ch\d=(.+)$/gm;
+
+function runMeasurement(
+  context: MediaContext,
+  buildArguments: (reportPath: string) => string[],
+  signal: AbortSignal,
+): Promise<string> {
+  return runInWorkDirectory(context, async (workDirectory) => {
+    const reportPath: SandboxPath = `${workDirectory}/report.txt`;
+    await context.runFfmpeg(buildArguments(context.fileStorage.getAbsolutePath(reportPath)), { signal });
+    return context.fileStorage.readText(reportPath);
+  });
+}
+
+function parseValues(report: string, pattern: RegExp): number[] {
+  return Array.from(report.matchAll(pattern), (match) => Number(match[1]));
+}
+
+/** Rounds down to 0.1 dB, which keeps stored levels short and each on its side of the silence threshold. */
+function parseLevels(report: string): number[] {
+  return parseValues(report, LEVEL_PATTERN).map((levelDb) =>
+    Number.isFinite(levelDb) ? Math.max(MIN_LEVEL_DB, Math.floor(levelDb * 10) / 10) : MIN_LEVEL_DB,
+  );
+}
+
+/** Returns the RMS level in dBFS of every window of the take, or no levels when it has no audio. */
+export async function measureSourceLevels(
+  context: MediaContext,
+  source: Source,
+  signal: AbortSignal,
+): Promise<number[]> {
+  const { audio, durationMs } = source;
+  if (!audio) return [];
+  const report = await runMeasurement(
+    context,
+    (reportPath) => buildSourceLevelArguments(source, audio, reportPath),
+    signal,
+  );
+  const levelsDb = parseLevels(report);
+  const windowCount = Math.ceil(durationMs / LEVEL_WINDOW_MS);
+  return Array.from({ length: windowCount }, (_, index) => levelsDb[index] ?? MIN_LEVEL_DB);
+}
+
+export async function measureSegmentLoudness(
+  context: MediaContext,
+  segmentPath: SandboxPath,
+  signal: AbortSignal,
+): Promise<LoudnessMeasurement> {
+  const absolutePath = context.fileStorage.getAbsolutePath(segmentPath);
+  const levelReport = await runMeasurement(
+    context,
+    (reportPath) => buildSegmentLevelArguments(absolutePath, reportPath),
+    signal,
+  );
+  const loudnessReport = await runMeasurement(
+    context,
+    (reportPath) => buildSegmentLoudnessArguments(absolutePath, reportPath),
+    signal,
+  );
+  // Both values are cumulative, so the last report of the two channels covers the whole segment.
+  const truePeak = Math.max(0, ...parseValues(loudnessReport, TRUE_PEAK_PATTERN).slice(-2));
+  return {
+    levelsDb: parseLevels(levelReport),
+    integratedLufs: parseValues(loudnessReport, INTEGRATED_LOUDNESS_PATTERN).at(-1) ?? -Infinity,
+    truePeakDbtp: 20 * Math.log10(truePeak + PEAK_ROUNDING_ERROR),
+  };
+}
