@@ -42,6 +42,7 @@ export const takeSchema = z.object({
   index: countSchema,
   fileUri: sandboxPathSchema,
   thumbnailUri: sandboxPathSchema,
+  thumbnailTimeMs: millisecondsSchema,
   durationMs: millisecondsSchema,
   width: countSchema,
   height: countSchema,
@@ -60,6 +61,8 @@ export const combinationSchema = z.object({
   projectId: idSchema,
   code: z.string(),
   takeIds: z.array(idSchema),
+  /** Sort key of candidates. A regenerated candidate inherits it from the one that it replaces. */
+  position: countSchema,
   /** `exporting` covers queued and running jobs. A discarded combination is deleted, not stored. */
   status: z.enum(['candidate', 'exporting', 'exported', 'failed']),
   createdAt: timestampSchema,
