@@ -1,0 +1,46 @@
+import { updateExport } from '@/domain/exportOutcomes';
+import type { ExportRecord } from '@/domain/model';
+
+import { isDiskFull } from './diskSpace';
+import { confirmSave } from './exporting/exportFiles';
+import type { Runtime } from './runtime';
+
+export type SaveExportResult = 'saved' | 'permission-denied' | 'missing' | 'no-space' | 'save-failed';
+
+export type ExportResults = Pick<ExportRecord, 'isPosted' | 'viewCount' | 'saleCount'>;
+
+/** Saves an already exported video to the photo library. This never costs a free export. */
+export async function saveExportToPhotos(
+  runtime: Runtime,
+  projectId: string,
+  record: ExportRecord,
+): Promise<SaveExportResult> {
+  const { projectWriter, services } = runtime;
+  try {
+    if (!(await services.fileStorage.hasFile(record.outputUri))) {
+      return 'missing';
+    }
+    if ((await services.photoLibrary.requestPermission()) === 'denied') {
+      return 'permission-denied';
+    }
+    await services.photoLibrary.saveVideo(record.outputUri);
+  } catch (error) {
+    services.logError(`Saving export ${record.id} to the photo library failed`, error);
+    const errorCode = (await isDiskFull(services)) ? 'no-space' : 'save-failed';
+    projectWriter.updateProject(projectId, (project) =>
+      updateExport(project, record.id, { error: errorCode }),
+    );
+    return errorCode;
+  }
+  await confirmSave(runtime, projectId, record);
+  return 'saved';
+}
+
+export function updateExportResults(
+  runtime: Runtime,
+  projectId: string,
+  exportId: string,
+  results: Partial<ExportResults>,
+): void {
+  runtime.projectWriter.editProject(projectId, (project) => updateExport(project, exportId, results));
+}

@@ -1,0 +1,21 @@
+import type PQueue from 'p-queue';
+
+import type { SandboxPath } from '@/domain/sandboxPaths';
+import type { Services } from '@/services/services';
+import type { AppStore } from '@/store/appStore';
+
+import type { ProjectWriter } from './ProjectWriter';
+
+/** The state of one app process. Every workflow takes it as its first parameter. */
+export interface Runtime {
+  readonly services: Services;
+  readonly store: AppStore;
+  readonly projectWriter: ProjectWriter;
+  /** Copies and analyses picked videos, several at a time. */
+  readonly importAnalysisQueue: PQueue;
+  /** Adds analysed videos to their parts one at a time, in selection order. */
+  readonly importCommitQueue: PQueue;
+  readonly sharedAtMsByPath: Map<SandboxPath, number>;
+  /** The number of purchases and restores that granted Pro in this process. */
+  proGrantCount: number;
+}
