@@ -1,0 +1,82 @@
+import type { CDPSession, Locator } from '@playwright/test';
+import { delay, invariant } from 'es-toolkit';
+
+const FRAME_DURATION_MS = 16;
+const LONG_PRESS_DURATION_MS = 800;
+/** Longer than the window from which gesture recognizers compute a velocity. */
+const REST_DURATION_MS = 150;
+const SWIPE_DISTANCE = 200;
+const SWIPE_OFFSETS = {
+  left: { x: -SWIPE_DISTANCE, y: 0 },
+  right: { x: SWIPE_DISTANCE, y: 0 },
+  up: { x: 0, y: -SWIPE_DISTANCE },
+  down: { x: 0, y: SWIPE_DISTANCE },
+};
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+/** A point in CSS pixels of the viewport, or the centre of an element. */
+type Target = Point | Locator;
+
+async function resolvePoint(target: Target): Promise<Point> {
+  if ('x' in target) return target;
+  const element = await target.elementHandle();
+  await element?.waitForElementState('stable');
+  const box = await target.boundingBox();
+  invariant(box, `target ${target} is not visible`);
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+/** Sends one finger's touch input through the browser's input pipeline. */
+export class TouchDriver {
+  private readonly session: CDPSession;
+  private point: Point = { x: 0, y: 0 };
+
+  constructor(session: CDPSession) {
+    this.session = session;
+  }
+
+  /** Moves by `offset` and releases at rest. `holdMs` precedes the move, for drags that start with a long press. */
+  async dragBy(target: Target, offset: Partial<Point>, { holdMs = 0 } = {}) {
+    await this.startTouch(target);
+    await delay(holdMs);
+    await this.moveTouch(offset);
+    await delay(REST_DURATION_MS);
+    await this.endTouch();
+  }
+
+  /** Moves across `target` and releases in motion. */
+  async swipeAcross(target: Target, direction: keyof typeof SWIPE_OFFSETS) {
+    const center = await resolvePoint(target);
+    const offset = SWIPE_OFFSETS[direction];
+    await this.startTouch({ x: center.x - offset.x / 2, y: center.y - offset.y / 2 });
+    await this.moveTouch(offset, 6);
+    await this.endTouch();
+  }
+
+  async longPress(target: Target) {
+    await this.startTouch(target);
+    await delay(LONG_PRESS_DURATION_MS);
+    await this.endTouch();
+  }
+
+  async startTouch(target: Target) {
+    this.point = await resolvePoint(target);
+    await this.session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [this.point] });
+  }
+
+  async moveTouch({ x = 0, y = 0 }: Partial<Point>, stepCount = 16) {
+    for (let stepIndex = 0; stepIndex < stepCount; stepIndex += 1) {
+      this.point = { x: this.point.x + x / stepCount, y: this.point.y + y / stepCount };
+      await delay(FRAME_DURATION_MS);
+      await this.session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [this.point] });
+    }
+  }
+
+  async endTouch() {
+    await this.session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+}
