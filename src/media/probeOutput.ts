@@ -4,7 +4,16 @@ import { z } from 'zod';
 const numberSchema = z.coerce.number().optional();
 const textSchema = z.string().optional();
 
-const streamSchema = z.object({
+const colorTagsSchema = z.object({
+  color_range: textSchema,
+  color_space: textSchema,
+  color_transfer: textSchema,
+  color_primaries: textSchema,
+});
+
+const frameSchema = colorTagsSchema.extend({ interlaced_frame: numberSchema });
+
+const streamSchema = colorTagsSchema.extend({
   index: z.number(),
   codec_type: textSchema,
   codec_name: textSchema,
@@ -21,10 +30,6 @@ const streamSchema = z.object({
   sample_aspect_ratio: textSchema,
   pix_fmt: textSchema,
   field_order: textSchema,
-  color_range: textSchema,
-  color_space: textSchema,
-  color_transfer: textSchema,
-  color_primaries: textSchema,
   disposition: z.object({ attached_pic: numberSchema }).optional(),
   side_data_list: z.array(z.object({ rotation: numberSchema })).default([]),
 });
@@ -46,12 +51,14 @@ const packetSchema = z.object({
 const probeOutputSchema = z.object({
   format: formatSchema.default({}),
   streams: z.array(streamSchema).default([]),
+  frames: z.array(frameSchema).default([]),
   packets: z.array(packetSchema).default([]),
 });
 
 /** ffprobe's JSON output. Times are in seconds. */
 export type ProbeOutput = z.infer<typeof probeOutputSchema>;
 export type ProbedStream = z.infer<typeof streamSchema>;
+export type ProbedFrame = z.infer<typeof frameSchema>;
 export type ProbedPacket = z.infer<typeof packetSchema>;
 
 export function parseProbeOutput(json: string): ProbeOutput {

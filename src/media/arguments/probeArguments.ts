@@ -1,12 +1,14 @@
 import { buildSourceInput } from './sourceInput';
 import { formatSeconds } from './timing';
 
+const COLOR_TAGS = 'color_range,color_space,color_transfer,color_primaries';
+
 const SOURCE_ENTRIES = [
   'format=format_name,start_time,duration',
   'format_tags=major_brand',
   'stream=index,codec_type,start_time,duration,nb_frames,nb_read_packets,sample_fmt,channels',
   'stream=width,height,sample_aspect_ratio,pix_fmt,field_order',
-  'stream=color_range,color_space,color_transfer,color_primaries',
+  `stream=${COLOR_TAGS}`,
   'stream_disposition=attached_pic',
   'stream_side_data=rotation',
 ].join(':');
@@ -16,6 +18,21 @@ const OUTPUT_ENTRIES =
 
 export function buildSourceProbeArguments(absolutePath: string, options: readonly string[]): string[] {
   return [...options, '-show_entries', SOURCE_ENTRIES, '-of', 'json', ...buildSourceInput(absolutePath)];
+}
+
+/** Decodes the first packet of a video stream. An edit list could hide its frame. */
+export function buildFirstFrameProbeArguments(
+  absolutePath: string,
+  demuxer: string,
+  streamIndex: number,
+): string[] {
+  return [
+    demuxer === 'mov' ? ['-nofind_stream_info', '-ignore_editlist', '1'] : [],
+    ['-select_streams', `${streamIndex}`, '-read_intervals', '%+#1'],
+    ['-show_entries', `frame=interlaced_frame,${COLOR_TAGS}`],
+    ['-of', 'json'],
+    buildSourceInput(absolutePath),
+  ].flat();
 }
 
 /** Lists the packets from the container timestamp `fromMs`, or all packets when it is not positive. */

@@ -6,6 +6,8 @@ import type { LifecycleMonitor } from './lifecycleMonitor';
 const FFMPEG_STALL_TIMEOUT_MS = 60_000;
 /** ffprobe reports no progress, and reads a whole file of several gigabytes at import. */
 const FFPROBE_TIMEOUT_MS = 180_000;
+/** How long an aborted run may take to stop. */
+const ABORT_TIMEOUT_MS = 2000;
 
 function runWithStallTimeout<Result>(
   lifecycle: LifecycleMonitor,
@@ -20,22 +22,27 @@ function runWithStallTimeout<Result>(
     let latestOutputTimeMs = -Infinity;
     let isMonitoring = true;
 
+    function getTimeoutMs(): number {
+      return signal?.aborted ? ABORT_TIMEOUT_MS : timeoutMs;
+    }
+
     function stopMonitoring(): void {
       isMonitoring = false;
       clearTimeout(timer);
       unsubscribe();
+      signal?.removeEventListener('abort', restartTimer);
     }
 
     // A blocked encoder ignores the abort, so the rejection does not wait for the run to stop.
     function abandonRun(): void {
       stopMonitoring();
       controller.abort();
-      reject(new MediaError('failed', `FFmpeg made no progress for ${timeoutMs} ms`));
+      reject(new MediaError('failed', `FFmpeg made no progress for ${getTimeoutMs()} ms`));
     }
 
     function restartTimer(): void {
       clearTimeout(timer);
-      if (lifecycle.isInForeground()) timer = setTimeout(abandonRun, timeoutMs);
+      if (lifecycle.isInForeground()) timer = setTimeout(abandonRun, getTimeoutMs());
     }
 
     function handleProgress(outputTimeMs: number): void {
@@ -45,6 +52,7 @@ function runWithStallTimeout<Result>(
       onProgress?.(outputTimeMs);
     }
 
+    signal?.addEventListener('abort', restartTimer);
     restartTimer();
     const runSignal = signal ? AbortSignal.any([signal, controller.signal]) : controller.signal;
     run({ signal: runSignal, onProgress: handleProgress }).finally(stopMonitoring).then(resolve, reject);

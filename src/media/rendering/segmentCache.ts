@@ -18,9 +18,7 @@ const sidecarSchema = z.object({
   headerHash: z.string().optional(),
 });
 
-export interface Segment extends z.infer<typeof sidecarSchema> {
-  path: SandboxPath;
-}
+export type Segment = z.infer<typeof sidecarSchema> & { path: SandboxPath };
 
 export type CreateSegment = (workDirectory: SandboxPath, options: RunOptions) => Promise<Segment>;
 

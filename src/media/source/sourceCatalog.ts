@@ -2,6 +2,7 @@ import type { SandboxPath } from '@/domain/sandboxPaths';
 import { isAudible } from '@/domain/silence';
 import { MediaError } from '@/services/mediaProcessor';
 
+import { buildFirstFrameProbeArguments } from '../arguments/probeArguments';
 import { measureSourceLevels } from '../audioMeasurement';
 import type { MediaContext } from '../execution/mediaContext';
 import { SharedTasks } from '../execution/sharedTasks';
@@ -29,6 +30,9 @@ async function describeSource(
 ): Promise<Source> {
   const absolutePath = context.fileStorage.getAbsolutePath(path);
   const videoStream = selectVideoStream(header);
+  const demuxer = getDemuxer(header);
+  const frameProbeArguments = buildFirstFrameProbeArguments(absolutePath, demuxer, videoStream.index);
+  const { frames } = await context.runFfprobe(frameProbeArguments, signal);
   const { originMs, durationMs, videoDelayMs } = await measureTimeline(context, absolutePath, header, signal);
   const audioTracks = listDecodableAudioStreams(header).map(({ index, channels }) => ({
     index,
@@ -36,10 +40,10 @@ async function describeSource(
   }));
   const source: Source = {
     absolutePath,
-    demuxer: getDemuxer(header),
+    demuxer,
     originMs,
     durationMs,
-    video: describeVideoStream(videoStream, videoDelayMs),
+    video: describeVideoStream(videoStream, frames[0], videoDelayMs),
     audio: audioTracks[0] ?? null,
   };
   if (audioTracks.length < 2) return source;

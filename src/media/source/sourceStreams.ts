@@ -2,7 +2,7 @@ import type { FrameSize } from '@/domain/exportSettings';
 import { MediaError } from '@/services/mediaProcessor';
 
 import { VIDEO_DEMUXERS } from '../arguments/sourceInput';
-import type { ProbedStream, ProbeOutput } from '../probeOutput';
+import type { ProbedFrame, ProbedStream, ProbeOutput } from '../probeOutput';
 import type { ColorProfile, SourceVideo } from './source';
 
 /** HEIF and AVIF photos use the MP4 container. */
@@ -78,7 +78,13 @@ function getColorMatrix(stream: ProbedStream): string {
   return stream.height >= MIN_HD_LINE_COUNT ? 'bt709' : 'bt601';
 }
 
-export function describeVideoStream(stream: ProbedStream, delayMs: number): SourceVideo {
+/** The tags of a decoded frame take precedence, because a container can carry stale or no colour tags. */
+export function describeVideoStream(
+  containerStream: ProbedStream,
+  firstFrame: ProbedFrame | undefined,
+  delayMs: number,
+): SourceVideo {
+  const stream = { ...containerStream, ...firstFrame };
   return {
     index: stream.index,
     displaySize: getDisplaySize(stream),
@@ -86,7 +92,7 @@ export function describeVideoStream(stream: ProbedStream, delayMs: number): Sour
     colorMatrix: getColorMatrix(stream),
     colorRange: stream.color_range === 'pc' ? 'pc' : 'tv',
     colorProfile: getColorProfile(stream),
-    isInterlaced: INTERLACED_FIELD_ORDERS.includes(stream.field_order ?? ''),
+    isInterlaced: stream.interlaced_frame === 1 || INTERLACED_FIELD_ORDERS.includes(stream.field_order ?? ''),
     hasAlpha: ALPHA_PIXEL_FORMAT_PATTERN.test(stream.pix_fmt ?? ''),
   };
 }
