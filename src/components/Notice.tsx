@@ -16,8 +16,9 @@ import { useAnnouncement } from './useAnnouncement';
 interface NoticeProps {
   title: string;
   message?: string;
-  /** Screen readers announce a `warning` or `danger` notice when it appears. */
   tone?: Tone;
+  /** Whether screen readers speak the notice when it appears. By default, only a `warning` or `danger`. */
+  isAnnounced?: boolean;
   icon?: LucideIcon;
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
@@ -29,6 +30,7 @@ export function Notice({
   title,
   message,
   tone = 'info',
+  isAnnounced = tone === 'warning' || tone === 'danger',
   icon,
   action,
   onDismiss,
@@ -36,8 +38,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { color, icon: toneIcon } = STYLES_BY_TONE[tone];
   const Icon = icon ?? toneIcon;
-  const isUrgent = tone === 'warning' || tone === 'danger';
-  useAnnouncement(isUrgent ? compact([title, message]).join('. ') : undefined);
+  useAnnouncement(isAnnounced ? compact([title, message]).join('. ') : undefined);
 
   return (
     <View

@@ -3,6 +3,8 @@ import { View, type ViewProps } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import type { Part, Take } from '@/domain/model';
+import { getTakeCode } from '@/domain/takes';
+import { getRangeDurationMs, getTrimRange } from '@/domain/trims';
 import { getPartColor } from '@/theme/colors';
 
 import { formatDuration } from './formatting';
@@ -20,10 +22,9 @@ export function TakeTile({ take, part, children, ...viewProps }: TakeTileProps):
       {children}
       <View className="absolute inset-x-0 bottom-0 flex-row flex-wrap justify-between gap-x-1 bg-surface/90 px-1.5 py-1">
         <AppText variant="micro" className="font-mono" style={{ color: getPartColor(part.colorIndex) }}>
-          {part.code}
-          {take.index}
+          {getTakeCode(part, take)}{' '}
         </AppText>
-        <AppText variant="micro">{formatDuration(take.trimEndMs - take.trimStartMs)}</AppText>
+        <AppText variant="micro">{formatDuration(getRangeDurationMs(getTrimRange(take)))}</AppText>
       </View>
     </TakeThumbnail>
   );

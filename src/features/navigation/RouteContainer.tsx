@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { OverlayHost } from '@/components/overlay/OverlayHost';
 
+import { SaveErrorLayout } from './SaveErrorLayout';
 import { SheetRoute } from './SheetRoute';
 
 interface RouteContainerProps {
@@ -13,5 +14,9 @@ interface RouteContainerProps {
 /** Wraps every route of the root stack. */
 export function RouteContainer({ options, children }: RouteContainerProps): ReactElement {
   const isSheet = options.presentation === 'transparentModal';
-  return <OverlayHost>{isSheet ? <SheetRoute>{children}</SheetRoute> : children}</OverlayHost>;
+  return (
+    <OverlayHost>
+      {isSheet ? <SheetRoute>{children}</SheetRoute> : <SaveErrorLayout>{children}</SaveErrorLayout>}
+    </OverlayHost>
+  );
 }
