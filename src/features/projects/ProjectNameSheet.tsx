@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { z } from 'zod';
+
+import { FormSheet } from '@/components/FormSheet';
+import { FormTextField } from '@/components/FormTextField';
+import { MAX_PROJECT_NAME_LENGTH } from '@/domain/limits';
+import { projectNameSchema } from '@/domain/projects';
+
+const formSchema = z.object({ name: projectNameSchema });
+
+interface ProjectNameSheetProps {
+  title: string;
+  submitLabel: string;
+  initialName?: string;
+  /** Called at most once, with a valid name. */
+  onSubmit: (name: string) => void;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function ProjectNameSheet({
+  initialName = '',
+  onSubmit,
+  children,
+  ...sheetProps
+}: ProjectNameSheetProps): ReactElement {
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { name: initialName },
+  });
+  // Validation is asynchronous, so both presses of a double tap can reach the callback.
+  const hasSubmitted = useRef(false);
+
+  function submitForm(): void {
+    void handleSubmit(({ name }) => {
+      if (hasSubmitted.current) return;
+      hasSubmitted.current = true;
+      Keyboard.dismiss();
+      onSubmit(name);
+    })();
+  }
+
+  return (
+    <FormSheet {...sheetProps} isDirty={formState.isDirty} onSubmit={submitForm}>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Product or campaign"
+        characterLimit={MAX_PROJECT_NAME_LENGTH}
+        autoFocus
+        returnKeyType="done"
+        submitBehavior="submit"
+        onSubmitEditing={submitForm}
+      />
+      {children}
+    </FormSheet>
+  );
+}
