@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import { multiplyTakeCounts } from '../combinations';
 import type { Combination, Take } from '../model';
 import { getElement } from './random';
@@ -10,7 +12,7 @@ export class CombinationPool {
   readonly takeCounts: readonly number[];
   readonly productSize: bigint;
   private readonly takesByPart: readonly (readonly Take[])[];
-  private readonly excludedRanks = new Set<bigint>();
+  private readonly excludedKeys = new Set<string>();
 
   constructor(takesByPart: readonly (readonly Take[])[], excludedCombinations: readonly Combination[]) {
     this.takesByPart = takesByPart;
@@ -27,30 +29,32 @@ export class CombinationPool {
   }
 
   get size(): bigint {
-    return this.productSize - BigInt(this.excludedRanks.size);
+    return this.productSize - BigInt(this.excludedKeys.size);
   }
 
   has(offsets: TakeOffsets): boolean {
-    return !this.excludedRanks.has(this.getRank(offsets));
+    return !this.excludedKeys.has(encodeOffsets(offsets));
   }
 
   delete(offsets: TakeOffsets): void {
-    this.excludedRanks.add(this.getRank(offsets));
+    this.excludedKeys.add(encodeOffsets(offsets));
   }
 
   add(offsets: TakeOffsets): void {
-    this.excludedRanks.delete(this.getRank(offsets));
+    this.excludedKeys.delete(encodeOffsets(offsets));
   }
 
   /** Lists the whole pool in time proportional to `productSize`. */
   listCombinations(): TakeOffsets[] {
-    const combinations: TakeOffsets[] = [];
-    for (let rank = 0n; rank < this.productSize; rank += 1n) {
-      if (!this.excludedRanks.has(rank)) {
-        combinations.push(this.getOffsets(rank));
-      }
+    if (this.size === 0n) {
+      return [];
     }
-    return combinations;
+    let keys = [''];
+    for (const takeCount of this.takeCounts) {
+      const suffixes = range(takeCount).map((offset) => encodeOffsets([offset]));
+      keys = keys.flatMap((prefix) => suffixes.map((suffix) => prefix + suffix));
+    }
+    return keys.filter((key) => !this.excludedKeys.has(key)).map(decodeOffsets);
   }
 
   /** Lists the ids of all takes, part after part. */
@@ -61,21 +65,13 @@ export class CombinationPool {
   getTakes(offsets: TakeOffsets): Take[] {
     return this.takesByPart.map((takes, partIndex) => getElement(takes, getElement(offsets, partIndex)));
   }
+}
 
-  /** Reads `offsets` as a mixed-radix number whose least significant digit is the first part. */
-  private getRank(offsets: TakeOffsets): bigint {
-    return offsets.reduceRight(
-      (rank, offset, partIndex) => rank * BigInt(getElement(this.takeCounts, partIndex)) + BigInt(offset),
-      0n,
-    );
-  }
+/** Returns a set key with one character per part. */
+function encodeOffsets(offsets: TakeOffsets): string {
+  return String.fromCharCode(...offsets);
+}
 
-  private getOffsets(rank: bigint): TakeOffsets {
-    let quotient = rank;
-    return this.takeCounts.map((takeCount) => {
-      const offset = Number(quotient % BigInt(takeCount));
-      quotient /= BigInt(takeCount);
-      return offset;
-    });
-  }
+function decodeOffsets(key: string): TakeOffsets {
+  return Array.from(key, (character) => character.charCodeAt(0));
 }

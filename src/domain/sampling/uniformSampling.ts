@@ -7,9 +7,9 @@ export function drawUniformSample(
   count: number,
   getRandomNumber: RandomSource,
 ): TakeOffsets[] {
-  // Rejection sampling slows down once half of the product is excluded. Such a product is at most
-  // twice the size of the history and the sample, so it is small enough to list.
-  if ((pool.size - BigInt(count)) * 2n < pool.productSize) {
+  // Rejection sampling slows down as the pool runs out. The product of so small a pool is hardly larger
+  // than the history, so it can be listed instead.
+  if (pool.size <= BigInt(2 * count)) {
     const sample = shuffleElements(pool.listCombinations(), getRandomNumber).slice(0, count);
     sample.forEach((offsets) => pool.delete(offsets));
     return sample;

@@ -1,0 +1,39 @@
+import { createTestProject } from '../../tests/createTestProject';
+import { canSkipTake, clearTakeSelection, setTakeSelection } from './takeSelection';
+
+const project = createTestProject({
+  takeCounts: [3, 2],
+  takeOverrides: {
+    H1: { selection: 'pinned' },
+    H2: { selection: 'skipped' },
+    D1: { selection: 'pinned' },
+    D2: { selection: 'skipped' },
+  },
+});
+
+function getSelections({ takes }) {
+  return takes.map(({ selection }) => selection);
+}
+
+describe('take selection', () => {
+  it('unpins only the other take of the same part', () => {
+    expect(getSelections(setTakeSelection(project, 'project-1-H3', 'pinned'))).toEqual([
+      'included',
+      'skipped',
+      'pinned',
+      'pinned',
+      'skipped',
+    ]);
+  });
+
+  it('includes every take after clearing', () => {
+    expect(getSelections(clearTakeSelection(project))).toEqual(Array(5).fill('included'));
+  });
+
+  it('allows skipping a take unless it is the last usable one of its part', () => {
+    expect([canSkipTake(project, project.takes[0]), canSkipTake(project, project.takes[3])]).toEqual([
+      true,
+      false,
+    ]);
+  });
+});
