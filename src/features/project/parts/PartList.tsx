@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import type Animated from 'react-native-reanimated';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
+
+import { playImpactHaptic } from '@/components/haptics';
+import type { Part, Project } from '@/domain/model';
+import { getRecord } from '@/domain/records';
+
+import { PartSection } from './PartSection';
+import { usePartActions } from './usePartActions';
+
+/** In points. A quick drag travels this far in the one frame before the handle activates. */
+const MAX_ACTIVATION_TRAVEL = 30;
+
+interface PartListProps {
+  project: Project;
+  /** Scrolls when a part is dragged to its edge. */
+  scrollViewRef: AnimatedRef<Animated.ScrollView>;
+}
+
+export function PartList({ project, scrollViewRef }: PartListProps): ReactElement {
+  const { movePart } = usePartActions(project);
+
+  function dropPart({ key, fromIndex, toIndex }: SortableGridDragEndParams<Part>): void {
+    playImpactHaptic();
+    if (toIndex !== fromIndex) movePart(getRecord(project.parts, key), toIndex);
+  }
+
+  return (
+    <Sortable.Grid
+      data={[...project.parts]}
+      renderItem={({ item: part }) => <PartSection project={project} part={part} />}
+      customHandle
+      dragActivationDelay={0}
+      dragActivationFailOffset={MAX_ACTIVATION_TRAVEL}
+      enableActiveItemSnap={false}
+      overDrag="vertical"
+      activeItemScale={0.96}
+      activeItemShadowOpacity={0}
+      scrollableRef={scrollViewRef}
+      onDragStart={playImpactHaptic}
+      onDragEnd={dropPart}
+    />
+  );
+}
