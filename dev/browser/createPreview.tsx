@@ -6,6 +6,7 @@ import type { ServerInfo } from '../server/protocol';
 import { createBrowserServices } from './browserServices';
 import { DesktopPreview } from './components/DesktopPreview';
 import './components/preview.css';
+import { handlePlayRejections } from './handlePlayRejections';
 import { injectFaults } from './injectFaults';
 import { loadCanvasKit } from './loadCanvasKit';
 import { callServer } from './serverClient';
@@ -18,6 +19,7 @@ export async function createPreview(): Promise<ReactElement> {
   const serverInfo = await callServer<ServerInfo>('getServerInfo');
   if (window.innerWidth >= MIN_DESKTOP_WIDTH) return <DesktopPreview serverInfo={serverInfo} />;
 
+  handlePlayRejections();
   await loadCanvasKit();
   return (
     <>
