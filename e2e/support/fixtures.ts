@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect, type CDPSession, type Page } from '@playwright/test';
 
 import { AppDriver } from './AppDriver';
 import { getSafeAreaInsets } from './systemBars';
@@ -27,6 +27,8 @@ function collectViolations(page: Page) {
 interface Fixtures {
   /** Uncaught page errors and requests outside loopback. Any entry fails the test. */
   violations: string[];
+  /** The page's only extra session: a second one would reset the safe-area insets at each navigation. */
+  cdpSession: CDPSession;
   app: AppDriver;
   touch: TouchDriver;
 }
@@ -41,14 +43,17 @@ export const test = baseTest.extend<Fixtures>({
     { auto: true },
   ],
 
-  app: async ({ page, context }, provideFixture) => {
+  cdpSession: async ({ page, context }, provideFixture) => {
+    await provideFixture(await context.newCDPSession(page));
+  },
+
+  app: async ({ page, cdpSession }, provideFixture) => {
     // Without Metro's sockets, editing a file does not reload the page.
     await page.routeWebSocket(METRO_SOCKET_PATTERN, () => undefined);
     page.on('console', (message) => {
       if (message.type() === 'error') console.error(`Browser console: ${message.text()}`);
     });
-    const session = await context.newCDPSession(page);
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: getSafeAreaInsets(page) });
+    await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: getSafeAreaInsets(page) });
 
     const app = new AppDriver(page);
     await provideFixture(app);
@@ -57,8 +62,8 @@ export const test = baseTest.extend<Fixtures>({
     await fs.rm(app.directories.profileDirectory, { recursive: true, force: true, maxRetries: 5 });
   },
 
-  touch: async ({ page, context }, provideFixture) => {
-    await provideFixture(new TouchDriver(await context.newCDPSession(page)));
+  touch: async ({ cdpSession }, provideFixture) => {
+    await provideFixture(new TouchDriver(cdpSession));
   },
 });
 

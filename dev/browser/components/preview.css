@@ -36,6 +36,9 @@
   font-weight: 600;
 }
 
+#root:has(> .dev-notice) {
+  flex-direction: column;
+}
 .dev-notice {
   padding: 8px 16px;
   background: #ffae5c;
@@ -55,6 +58,7 @@
   background: #1b2029;
 }
 .dev-phone {
+  grid-column: 2;
   display: grid;
   place-items: center;
   height: min(848px, 100%);
