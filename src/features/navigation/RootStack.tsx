@@ -15,6 +15,14 @@ export function RootStack(): ReactElement {
     <Stack screenOptions={{ headerShown: false }} screenLayout={(props) => <RouteContainer {...props} />}>
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="new-project" options={SHEET_OPTIONS} />
+      <Stack.Screen name="project/[projectId]/export-settings" options={SHEET_OPTIONS} />
+      <Stack.Screen name="project/[projectId]/trim" options={{ gestureEnabled: false }} dangerouslySingular />
+      <Stack.Screen name="project/[projectId]/player" options={FULL_SCREEN_OPTIONS} dangerouslySingular />
+      <Stack.Screen
+        name="project/[projectId]/export-player"
+        options={FULL_SCREEN_OPTIONS}
+        dangerouslySingular
+      />
       <Stack.Screen name="paywall" options={FULL_SCREEN_OPTIONS} />
     </Stack>
   );

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { ProjectGuard } from '@/features/common/ProjectGuard';
+import { ExportProgressScreen } from '@/features/exportProgress/ExportProgressScreen';
+
+export default function ExportProgressRoute(): ReactElement {
+  return <ProjectGuard>{(project) => <ExportProgressScreen project={project} />}</ProjectGuard>;
+}
