@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { Message } from './Message';
 import { DialogPanel } from './overlay/DialogPanel';
 import { Overlay } from './overlay/Overlay';
+import { useAnnouncement } from './useAnnouncement';
 
 interface ConfirmDialogProps {
   title: string;
@@ -32,6 +33,7 @@ export function ConfirmDialog({
   onCancel,
   children,
 }: ConfirmDialogProps): ReactElement {
+  useAnnouncement(title);
   return (
     <Overlay onDismiss={onCancel}>
       <DialogPanel title={title}>

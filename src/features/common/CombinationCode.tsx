@@ -4,6 +4,7 @@ import { Text } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { mergeClassNames } from '@/components/mergeClassNames';
 import type { Part } from '@/domain/model';
+import { getPartCode } from '@/domain/takes';
 import { colors, getPartColor } from '@/theme/colors';
 
 interface CombinationCodeProps {
@@ -16,7 +17,7 @@ interface CombinationCodeProps {
 }
 
 function getTakeCodeColor(takeCode: string, parts: readonly Part[]): string {
-  const partCode = takeCode.replace(/\d+$/, '');
+  const partCode = getPartCode(takeCode);
   const part = parts.find(({ code }) => code === partCode);
   return part ? getPartColor(part.colorIndex) : colors.secondary;
 }

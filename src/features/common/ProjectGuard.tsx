@@ -11,9 +11,7 @@ export function ProjectGuard({ children }: { children: (project: Project) => Rea
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const project = useProject(projectId);
   if (!project) {
-    return (
-      <NotFoundScreen title="Project not found" body="This project was deleted, or it isn’t on this phone." />
-    );
+    return <NotFoundScreen title="Project not found" body="It was deleted, or isn’t on this phone." />;
   }
   return children(project);
 }

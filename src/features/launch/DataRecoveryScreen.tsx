@@ -18,7 +18,7 @@ const MESSAGES_BY_CAUSE = {
     icon: FolderX,
     tone: 'warning',
     title: 'Couldn’t open your projects',
-    body: 'Nothing has been changed or deleted. Try again, or restart your phone. Save a copy of your clips and data before you reinstall Takemix.',
+    body: 'Nothing has been changed or deleted. Try again, or restart your phone. Save your clips and data before reinstalling.',
   },
   'newer-version': {
     icon: CircleArrowUp,

@@ -9,7 +9,9 @@ import { useServices } from '@/services/ServicesContext';
 
 export function UnexpectedErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { logError } = useServices();
-  useEffect(() => logError('Rendering a route failed', error), [logError, error]);
+  useEffect(() => {
+    logError('Rendering a route failed', error);
+  }, [logError, error]);
 
   return (
     <Screen>

@@ -1,5 +1,5 @@
 import type { NativeStackNavigationOptions } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { OverlayHost } from '@/components/overlay/OverlayHost';
 
@@ -14,8 +14,10 @@ interface RouteContainerProps {
 /** Wraps every route of the root stack. */
 export function RouteContainer({ options, children }: RouteContainerProps): ReactElement {
   const isSheet = options.presentation === 'transparentModal';
+  // Read once, because `OverlayHost` overwrites this option.
+  const [hasBackSwipe] = useState(!isSheet && options.gestureEnabled !== false);
   return (
-    <OverlayHost>
+    <OverlayHost hasBackSwipe={hasBackSwipe}>
       {isSheet ? <SheetRoute>{children}</SheetRoute> : <SaveErrorLayout>{children}</SaveErrorLayout>}
     </OverlayHost>
   );

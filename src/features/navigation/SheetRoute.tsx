@@ -13,7 +13,10 @@ export function SheetRoute({ children }: { children: ReactNode }): ReactNode {
 
   useEffect(() => {
     if (!deferredAction) return;
-    const timeoutId = setTimeout(() => navigation.dispatch(deferredAction), timings.exit.duration);
+    const timeoutId = setTimeout(() => {
+      navigation.dispatch(deferredAction);
+      setDeferredAction(null);
+    }, timings.exit.duration);
     return () => clearTimeout(timeoutId);
   }, [navigation, deferredAction]);
 

@@ -4,8 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { IconTile } from '@/components/IconTile';
+import { FeatureRow } from '@/components/FeatureRow';
 import { MAX_BATCH_SIZE } from '@/domain/limits';
 
 const BENEFITS = [
@@ -17,14 +16,8 @@ const BENEFITS = [
 export function BenefitList({ iconColor }: { iconColor?: string }): ReactElement {
   return (
     <View className="gap-3">
-      {BENEFITS.map(({ icon, title, description }) => (
-        <View key={title} accessible className="flex-row items-center gap-3.5">
-          <IconTile icon={icon} color={iconColor} size={42} />
-          <View className="flex-1">
-            <AppText variant="bodyStrong">{title}</AppText>
-            <AppText variant="caption">{description}</AppText>
-          </View>
-        </View>
+      {BENEFITS.map((benefit) => (
+        <FeatureRow key={benefit.title} {...benefit} iconColor={iconColor} />
       ))}
     </View>
   );

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionBar } from '@/components/ActionBar';
 import { IconButton } from '@/components/IconButton';
 import { Message } from '@/components/Message';
 import { Screen } from '@/components/Screen';
@@ -11,6 +10,7 @@ import { FanArtwork } from '@/features/common/FanArtwork';
 import { navigateBack } from '@/features/navigation/navigateBack';
 import { useAppState, useProject } from '@/features/runtime/useAppState';
 import { selectIsPro } from '@/store/selectors';
+import { maxFontScales } from '@/theme/typography';
 
 import rightImage from '../../../assets/artwork/body-3.jpg';
 import frontImage from '../../../assets/artwork/hook-2.jpg';
@@ -37,9 +37,12 @@ export function PaywallScreen({ reason, projectId = '' }: PaywallScreenProps): R
   const isPro = useAppState(selectIsPro);
   const project = useProject(projectId);
   const insets = useSafeAreaInsets();
-  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  const { height, fontScale } = useWindowDimensions();
   if (isPro) return <PurchaseSuccess />;
 
+  // With large text, a pinned panel would leave no room for the benefits.
+  const isPanelPinned = fontScale <= maxFontScales.compact;
+  const safeHeight = height - insets.top - insets.bottom;
   const artworkHeight = Math.min(safeHeight - HEIGHT_WITHOUT_ARTWORK, MAX_ARTWORK_HEIGHT);
   const artwork =
     artworkHeight >= MIN_ARTWORK_HEIGHT ? (
@@ -49,18 +52,16 @@ export function PaywallScreen({ reason, projectId = '' }: PaywallScreenProps): R
   return (
     <Screen>
       <IconButton icon={X} label="Close" onPress={navigateBack} className="mr-2 self-end" />
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerClassName="grow justify-center gap-6 px-gutter pb-4"
-      >
-        <Message artwork={artwork} {...getPaywallHeading(reason, project)} />
-        <View className="px-1.5">
-          <BenefitList />
+      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">
+        <View className="grow justify-center gap-6 px-gutter pb-4">
+          <Message artwork={artwork} {...getPaywallHeading(reason, project)} />
+          <View className="px-1.5">
+            <BenefitList />
+          </View>
         </View>
+        {!isPanelPinned && <PurchasePanel />}
       </ScrollView>
-      <ActionBar className="border-t-0">
-        <PurchasePanel />
-      </ActionBar>
+      {isPanelPinned && <PurchasePanel />}
     </Screen>
   );
 }

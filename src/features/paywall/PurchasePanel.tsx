@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ActionBar } from '@/components/ActionBar';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { mergeClassNames } from '@/components/mergeClassNames';
@@ -66,7 +67,7 @@ export function PurchasePanel(): ReactElement {
   }
 
   return (
-    <View className="gap-2.5">
+    <ActionBar className="gap-2.5 border-t-0">
       {message && <Notice {...message} isAnnounced />}
       {!isOfferUnreachable && <OfferCard offer={offer} />}
       {isOfferUnreachable && !activeRequest ? (
@@ -88,6 +89,6 @@ export function PurchasePanel(): ReactElement {
         <FooterLink label="Terms" onPress={() => router.navigate('/legal/terms')} />
         <FooterLink label="Privacy" onPress={() => router.navigate('/legal/privacy')} />
       </View>
-    </View>
+    </ActionBar>
   );
 }

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { FormSheet } from '@/components/FormSheet';
 import { FormTextField } from '@/components/FormTextField';
+import { useFormSubmit } from '@/components/useFormSubmit';
 import { MAX_PROJECT_NAME_LENGTH } from '@/domain/limits';
 import { projectNameSchema } from '@/domain/projects';
 
@@ -31,17 +31,7 @@ export function ProjectNameSheet({
     resolver: zodResolver(formSchema),
     defaultValues: { name: initialName },
   });
-  // Validation is asynchronous, so both presses of a double tap can reach the callback.
-  const hasSubmitted = useRef(false);
-
-  function submitForm(): void {
-    void handleSubmit(({ name }) => {
-      if (hasSubmitted.current) return;
-      hasSubmitted.current = true;
-      Keyboard.dismiss();
-      onSubmit(name);
-    })();
-  }
+  const submitForm = useFormSubmit(handleSubmit, ({ name }) => onSubmit(name));
 
   return (
     <FormSheet {...sheetProps} isDirty={formState.isDirty} onSubmit={submitForm}>

@@ -1,0 +1,70 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { createTestProject } from '../../tests/createTestProject';
+import { pressButton } from '../../tests/screens/pressButton';
+import { advanceTimers, renderApp } from '../../tests/screens/renderApp';
+
+async function openSheet() {
+  await renderApp({ projects: [createTestProject()] });
+  await pressButton('Options for Glow serum launch');
+}
+
+async function dragSheet(endEvent: { translationY: number; velocityY: number }) {
+  fireGestureHandler(getByGestureTestId('sheet-drag'), [
+    { state: State.BEGAN },
+    { state: State.ACTIVE },
+    { state: State.END, ...endEvent },
+  ]);
+  await advanceTimers(300);
+}
+
+const isSheetOpen = () => screen.queryByRole('button', { name: 'Rename' }) !== null;
+
+it('hides the screen below from screen readers', async () => {
+  await openSheet();
+
+  expect(screen.queryByRole('tab', { name: 'Settings' })).not.toBeOnTheScreen();
+});
+
+it('closes on a press of the backdrop', async () => {
+  await openSheet();
+
+  await userEvent.press(screen.getByTestId('overlay-backdrop', { includeHiddenElements: true }));
+
+  expect(isSheetOpen()).toBe(false);
+});
+
+it('closes after a long downward drag', async () => {
+  await openSheet();
+
+  await dragSheet({ translationY: 120, velocityY: 0 });
+
+  expect(isSheetOpen()).toBe(false);
+});
+
+it('closes after a short, fast downward drag', async () => {
+  await openSheet();
+
+  await dragSheet({ translationY: 30, velocityY: 1200 });
+
+  expect(isSheetOpen()).toBe(false);
+});
+
+it('stays open after a short, slow downward drag', async () => {
+  await openSheet();
+
+  await dragSheet({ translationY: 30, velocityY: 100 });
+
+  expect(isSheetOpen()).toBe(true);
+});
+
+it('closes on the hardware back button, which only Android has', async () => {
+  await openSheet();
+
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+  expect(isSheetOpen()).toBe(Platform.select({ android: false, ios: true }));
+});
