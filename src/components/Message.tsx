@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { STYLES_BY_TONE, type Tone } from './tones';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 export interface MessageProps {
   title: string;
@@ -17,11 +18,16 @@ export interface MessageProps {
 
 /** A centred icon, title and explanation, for a sheet or a dialog. `MessageView` fills a screen with one. */
 export function Message({ title, body, icon, tone = 'info', artwork }: MessageProps): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <View className="items-center gap-4">
       {artwork ?? (icon && <IconTile icon={icon} color={STYLES_BY_TONE[tone].color} />)}
       <View className="gap-2 self-stretch">
-        <AppText variant={artwork ? 'display' : 'title'} role="heading" className="text-center">
+        <AppText
+          variant={artwork && !isNarrowWindow ? 'display' : 'title'}
+          role="heading"
+          className="text-center"
+        >
           {title}
         </AppText>
         <AppText className="w-full max-w-xs self-center text-center text-secondary">{body}</AppText>

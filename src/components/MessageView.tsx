@@ -14,7 +14,7 @@ export function MessageView({ children, ...messageProps }: MessageViewProps): Re
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow justify-center gap-6 px-gutter py-6"
+      contentContainerClassName="grow justify-center gap-6 px-gutter py-4"
     >
       <Message {...messageProps} />
       {children !== undefined && <View className="min-w-56 max-w-full gap-2 self-center">{children}</View>}

@@ -55,12 +55,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
-/** Draws the current toast at the top edge, where no sheet or keyboard covers it. */
+/** Draws the current toast below the header, where it covers no navigation and the keyboard cannot hide it. */
 export function ToastOutlet(): ReactElement {
   const toast = use(ToastContext);
   const { top } = useSafeAreaInsets();
   return (
-    <View className="absolute inset-x-0 px-gutter pt-1.5" style={{ top, pointerEvents: 'none' }}>
+    <View className="absolute inset-x-0 px-gutter pt-row" style={{ top, pointerEvents: 'none' }}>
       {toast && (
         <Animated.View entering={FadeInUp} exiting={FadeOut}>
           <ToastContent {...toast} />
@@ -76,13 +76,13 @@ function ToastContent({ message, tone }: Toast): ReactElement {
     <View
       accessible
       role="alert"
-      className="min-h-touch max-w-full flex-row items-center gap-2 self-center rounded-sheet border border-muted/40 bg-raised px-4 py-2.5"
+      className="min-h-touch max-w-full flex-row items-center gap-2 self-center rounded-sheet bg-foreground py-2 pl-2.5 pr-4"
       style={{ boxShadow: '0 6px 24px rgba(0, 0, 0, 0.6)' }}
     >
-      <View>
+      <View className="rounded-full bg-background p-1">
         <Icon size={18} color={color} />
       </View>
-      <AppText variant="captionStrong" className="shrink">
+      <AppText variant="captionStrong" className="shrink text-background">
         {message}
       </AppText>
     </View>

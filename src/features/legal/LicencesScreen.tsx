@@ -38,7 +38,7 @@ export function LicencesScreen(): ReactElement {
   return (
     <LegalLayout title="Open-source licences">
       <RowSection title="Video processing">
-        <AppText className="py-4 text-secondary">
+        <AppText variant="caption" className="py-4">
           Takemix uses FFmpeg and FFmpegKit under the GNU Lesser General Public License, version 3. They are
           copyright of their developers and come without warranty. They are linked dynamically, and you may
           replace them with your own builds. The FFmpegKit source names the codec libraries it includes and

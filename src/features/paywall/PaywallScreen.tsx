@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
 import { Message } from '@/components/Message';
 import { Screen } from '@/components/Screen';
+import { Scrim } from '@/components/Scrim';
 import { FanArtwork } from '@/features/common/FanArtwork';
+import { Logo } from '@/features/common/Logo';
 import { navigateBack } from '@/features/navigation/navigateBack';
 import { useAppState, useProject } from '@/features/runtime/useAppState';
 import { selectIsPro } from '@/store/selectors';
@@ -23,8 +24,8 @@ import type { PaywallReason } from './usePaywall';
 
 const ARTWORK_IMAGES = { left: leftImage, front: frontImage, right: rightImage };
 
-// In points. The artwork takes the height that the text and the purchase panel leave.
-const HEIGHT_WITHOUT_ARTWORK = 540;
+// In points. The artwork takes the height of the scroll view that the heading and the benefits leave.
+const HEIGHT_WITHOUT_ARTWORK = 305;
 const MIN_ARTWORK_HEIGHT = 96;
 const MAX_ARTWORK_HEIGHT = 200;
 
@@ -36,14 +37,13 @@ interface PaywallScreenProps {
 export function PaywallScreen({ reason, projectId = '' }: PaywallScreenProps): ReactElement {
   const isPro = useAppState(selectIsPro);
   const project = useProject(projectId);
-  const insets = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const { fontScale } = useWindowDimensions();
   if (isPro) return <PurchaseSuccess />;
 
   // With large text, a pinned panel would leave no room for the benefits.
   const isPanelPinned = fontScale <= maxFontScales.compact;
-  const safeHeight = height - insets.top - insets.bottom;
-  const artworkHeight = Math.min(safeHeight - HEIGHT_WITHOUT_ARTWORK, MAX_ARTWORK_HEIGHT);
+  const artworkHeight = Math.min(viewportHeight - HEIGHT_WITHOUT_ARTWORK, MAX_ARTWORK_HEIGHT);
   const artwork =
     artworkHeight >= MIN_ARTWORK_HEIGHT ? (
       <FanArtwork height={artworkHeight} images={ARTWORK_IMAGES} />
@@ -51,16 +51,22 @@ export function PaywallScreen({ reason, projectId = '' }: PaywallScreenProps): R
 
   return (
     <Screen>
-      <IconButton icon={X} label="Close" onPress={navigateBack} className="mr-2 self-end" />
-      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">
-        <View className="grow justify-center gap-6 px-gutter pb-4">
-          <Message artwork={artwork} {...getPaywallHeading(reason, project)} />
-          <View className="px-1.5">
-            <BenefitList />
+      <View className="flex-row items-center justify-between pl-gutter pr-2">
+        <Logo size={24} />
+        <IconButton icon={X} label="Close" onPress={navigateBack} />
+      </View>
+      <View className="flex-1" onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}>
+        <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">
+          <View className="grow justify-center gap-6 px-gutter pb-4">
+            <Message artwork={artwork} {...getPaywallHeading(reason, project)} />
+            <View className="px-1.5">
+              <BenefitList />
+            </View>
           </View>
-        </View>
-        {!isPanelPinned && <PurchasePanel />}
-      </ScrollView>
+          {!isPanelPinned && <PurchasePanel />}
+        </ScrollView>
+        <Scrim edge="bottom" height={20} opacity={1} />
+      </View>
       {isPanelPinned && <PurchasePanel />}
     </Screen>
   );

@@ -6,9 +6,10 @@ import { Notice } from '@/components/Notice';
 import { getUnsavedExports } from '@/domain/exportHistory';
 import { getPendingJobs } from '@/domain/exportJobs';
 import type { ExportRecord, Project } from '@/domain/model';
+import { indexById } from '@/domain/records';
 import { formatCount, formatInteger } from '@/features/common/formatting';
 
-const MAX_LISTED_FILE_COUNT = 3;
+const MAX_LISTED_CODE_COUNT = 3;
 
 interface DeleteProjectDialogProps {
   project: Project;
@@ -19,12 +20,14 @@ interface DeleteProjectDialogProps {
 function describeDeletion(project: Project): string {
   if (project.takes.length === 0 && project.exports.length === 0) return 'This project has no takes yet.';
   const queueText = getPendingJobs(project).length > 0 ? ' Its export will stop.' : '';
-  const takesText = formatCount(project.takes.length, 'take');
-  return `Its ${takesText} and history will be deleted for good.${queueText} Videos in Photos stay there.`;
+  return `Its takes and history will be deleted for good.${queueText} Videos in Photos stay there.`;
 }
 
-function listFileNames(records: readonly ExportRecord[]): string {
-  const lines = records.slice(0, MAX_LISTED_FILE_COUNT).map(({ fileName }) => fileName);
+function listCodes(project: Project, records: readonly ExportRecord[]): string {
+  const combinationsById = indexById(project.combinations);
+  const lines = records
+    .slice(0, MAX_LISTED_CODE_COUNT)
+    .map(({ combinationId, fileName }) => combinationsById.get(combinationId)?.code ?? fileName);
   const omittedCount = records.length - lines.length;
   return (omittedCount > 0 ? [...lines, `and ${formatInteger(omittedCount)} more`] : lines).join('\n');
 }
@@ -50,7 +53,7 @@ export function DeleteProjectDialog({
         <Notice
           tone="warning"
           title={`${formatCount(unsavedExports.length, 'video')} not in Photos will be lost`}
-          message={listFileNames(unsavedExports)}
+          message={listCodes(project, unsavedExports)}
         />
       )}
     </ConfirmDialog>

@@ -19,7 +19,7 @@ import leftImage from '../../../assets/artwork/hook-1.jpg';
 const ARTWORK_IMAGES = { left: leftImage, front: frontImage, right: rightImage };
 
 // In points. The artwork takes the height that the bars, the text and the button leave.
-const HEIGHT_WITHOUT_ARTWORK = 460;
+const HEIGHT_WITHOUT_ARTWORK = 440;
 const MIN_ARTWORK_HEIGHT = 96;
 const MAX_ARTWORK_HEIGHT = 224;
 

@@ -8,6 +8,7 @@ import { playImpactHaptic } from '@/components/haptics';
 import { IconButton } from '@/components/IconButton';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
 import {
   countCombinations,
   countUnexportedCombinations,
@@ -25,6 +26,7 @@ interface ProjectCardProps {
 }
 
 export function ProjectCard({ project, currentDate, onOpenOptions }: ProjectCardProps): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
   const combinationCount = countCombinations(project);
   const usedCount = Number(combinationCount - countUnexportedCombinations(project));
   const sizeText = `${formatCount(project.parts.length, 'part')} · ${formatCount(combinationCount, 'combination')}`;
@@ -44,7 +46,7 @@ export function ProjectCard({ project, currentDate, onOpenOptions }: ProjectCard
         onLongPress={handleLongPress}
         className="flex-row items-center gap-3.5 rounded-card bg-surface p-3.5 pr-4"
       >
-        <ProjectCover project={project} cardWidth={54} />
+        <ProjectCover project={project} cardWidth={isNarrowWindow ? 36 : 54} />
         <View className="flex-1 gap-0.5">
           <AppText variant="headline" numberOfLines={2} className="pr-6">
             {project.name}

@@ -21,13 +21,11 @@ export function ProjectCover({ project, cardWidth }: { project: Project; cardWid
 
   function renderCard(index: number): ReactElement {
     if (index < takes.length) return <TakeThumbnail take={takes[index]} className="w-full rounded-none" />;
-    const color = getPartColor(index);
+    if (index > 0)
+      return <View className="flex-1" style={{ backgroundColor: applyOpacity(getPartColor(index), 0.6) }} />;
     return (
-      <View
-        className="flex-1 items-center justify-center"
-        style={{ backgroundColor: applyOpacity(color, 0.25) }}
-      >
-        {index === 0 && <Clapperboard size={cardWidth * 0.4} color={color} />}
+      <View className="flex-1 items-center justify-center bg-border">
+        <Clapperboard size={cardWidth * 0.42} color={getPartColor(0)} />
       </View>
     );
   }

@@ -19,7 +19,7 @@ export function PlanCard(): ReactElement {
 
   return (
     <Card className="gap-3 border border-accent/30">
-      <View className="min-h-touch flex-row flex-wrap items-center gap-3">
+      <View className="min-h-touch flex-row flex-wrap content-center items-center gap-3">
         <Logo size={32} />
         <View className="shrink grow basis-24">
           <AppText variant="headline">{isPro ? 'Takemix Pro' : 'Free plan'}</AppText>

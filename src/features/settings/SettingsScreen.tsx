@@ -17,10 +17,10 @@ import { SubscriptionSection } from './SubscriptionSection';
 export function SettingsScreen(): ReactElement {
   return (
     <Screen>
-      <AppText variant="display" role="heading" className="px-gutter py-3">
-        Settings
-      </AppText>
-      <ScrollView contentContainerClassName="gap-4 px-gutter pb-4">
+      <ScrollView contentContainerClassName="gap-3.5 px-gutter pb-4 pt-3">
+        <AppText variant="display" role="heading">
+          Settings
+        </AppText>
         <PlanCard />
         <SubscriptionSection />
         <StorageSection />

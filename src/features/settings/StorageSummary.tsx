@@ -59,7 +59,7 @@ export function StorageSummary({ usage }: { usage: StorageUsage | undefined }): 
             />
           ))}
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-1">
+      <View className="flex-row flex-wrap gap-x-4 gap-y-1">
         {categories.map(({ label, color, byteCount }) => (
           <View key={label} className="shrink flex-row items-center gap-1.5">
             <View className="h-2 w-2 rounded-full" style={{ backgroundColor: color }} />
