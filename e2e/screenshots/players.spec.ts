@@ -27,7 +27,7 @@ test('candidate player', async ({ app, page }) => {
   await captureScreenshot(page, 'player-playing');
 
   await tapVideo(page);
-  await expect(page.getByRole('button', { name: 'Play' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Paused' })).toBeVisible();
   await captureScreenshot(page, 'player-paused');
 });
 

@@ -1,25 +1,47 @@
 import { EventEmitter } from 'node:events';
 
-import type { VideoPlayerStatus, VideoSource } from 'expo-video';
-import { useEffect, useMemo } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { invariant } from 'es-toolkit';
+import type { VideoPlayerStatus } from 'expo-video';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 
-const SOURCE_DURATION_SECONDS = 4.5;
+const SOURCE_DURATION_MS = 4500;
+const TICK_INTERVAL_MS = 20;
 
 const mountedPlayers = new Set<MockVideoPlayer>();
 
-/** A source loads in a microtask. Time passes only through `emitTimeUpdate`. */
-class MockVideoPlayer {
+/** Loads a source in a microtask, and plays it on the fake timers. Like a native player, it throws once released. */
+export class MockVideoPlayer {
   sourceUri: string | null = null;
   status: VideoPlayerStatus = 'idle';
   playing = false;
-  currentTime = 0;
   duration = 0;
+  timeUpdateEventInterval = 0;
+  scrubbingModeOptions = { scrubbingModeEnabled: false };
+  /** The target of every seek, in seconds. */
+  readonly seekTimes: number[] = [];
+  private positionMs = 0;
+  private isReleased = false;
+  private tickIntervalId: ReturnType<typeof setInterval> | undefined;
   private readonly emitter = new EventEmitter();
+
+  get currentTime() {
+    return this.positionMs / 1000;
+  }
+
+  set currentTime(seconds: number) {
+    this.assertNotReleased();
+    this.seekTimes.push(seconds);
+    this.positionMs = Math.round(seconds * 1000);
+  }
 
   addListener(eventName: string, listener: (payload: unknown) => void) {
     this.emitter.on(eventName, listener);
     return { remove: () => this.emitter.off(eventName, listener) };
+  }
+
+  emit(eventName: string, payload?: unknown) {
+    this.emitter.emit(eventName, payload);
   }
 
   play() {
@@ -30,46 +52,49 @@ class MockVideoPlayer {
     this.setIsPlaying(false);
   }
 
-  async replaceAsync(source: VideoSource) {
-    this.sourceUri = getSourceUri(source);
-    this.currentTime = 0;
-    this.emitter.emit('sourceChange', { source });
-    this.setStatus(source === null ? 'idle' : 'loading');
-    if (source === null) return;
+  async replaceAsync(sourceUri: string) {
+    this.assertNotReleased();
+    this.sourceUri = sourceUri;
+    this.positionMs = 0;
+    this.setStatus('loading');
     await Promise.resolve();
-    this.duration = SOURCE_DURATION_SECONDS;
-    this.emitter.emit('sourceLoad', { videoSource: source, duration: this.duration });
+    this.duration = SOURCE_DURATION_MS / 1000;
     this.setStatus('readyToPlay');
   }
 
-  emitTimeUpdate(currentTime: number) {
-    this.currentTime = currentTime;
-    this.emitter.emit('timeUpdate', { currentTime });
+  release() {
+    this.pause();
+    this.isReleased = true;
   }
 
-  emitPlayToEnd() {
-    this.emitter.emit('playToEnd');
-  }
-
-  emitError() {
-    this.setStatus('error', { message: `Cannot decode source ${this.sourceUri}` });
-  }
-
-  private setStatus(status: VideoPlayerStatus, error?: { message: string }) {
-    const oldStatus = this.status;
+  setStatus(status: VideoPlayerStatus) {
     this.status = status;
-    this.emitter.emit('statusChange', { status, oldStatus, error });
+    this.emit('statusChange', { status });
   }
 
   private setIsPlaying(isPlaying: boolean) {
+    this.assertNotReleased();
     if (isPlaying === this.playing) return;
     this.playing = isPlaying;
-    this.emitter.emit('playingChange', { isPlaying, oldIsPlaying: !isPlaying });
+    clearInterval(this.tickIntervalId);
+    if (isPlaying) this.tickIntervalId = setInterval(() => this.advancePosition(), TICK_INTERVAL_MS);
+    this.emit('playingChange', { isPlaying });
   }
-}
 
-function getSourceUri(source: VideoSource) {
-  return typeof source === 'object' ? (source?.uri ?? null) : String(source);
+  private advancePosition() {
+    this.positionMs = Math.min(this.positionMs + TICK_INTERVAL_MS, SOURCE_DURATION_MS);
+    const isUpdateDue = this.positionMs % (this.timeUpdateEventInterval * 1000) < TICK_INTERVAL_MS;
+    if (this.positionMs === SOURCE_DURATION_MS) {
+      this.pause();
+      this.emit('playToEnd');
+    } else if (isUpdateDue) {
+      this.emit('timeUpdate', { currentTime: this.currentTime });
+    }
+  }
+
+  private assertNotReleased() {
+    invariant(!this.isReleased, `The player of source ${this.sourceUri} is already released`);
+  }
 }
 
 /** Returns the players of the mounted components, oldest first. */
@@ -77,24 +102,24 @@ export function getVideoPlayers() {
   return [...mountedPlayers];
 }
 
-export function useVideoPlayer(source: VideoSource, setUpPlayer?: (player: MockVideoPlayer) => void) {
-  const sourceUri = getSourceUri(source);
-  const player = useMemo(() => {
+export function useVideoPlayer(_source: null, setUpPlayer: (player: MockVideoPlayer) => void) {
+  const [player] = useState(() => {
     const newPlayer = new MockVideoPlayer();
-    void newPlayer.replaceAsync(sourceUri);
-    setUpPlayer?.(newPlayer);
+    setUpPlayer(newPlayer);
     return newPlayer;
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- expo-video also creates a player only for a new source.
-  }, [sourceUri]);
+  });
 
   useEffect(() => {
     mountedPlayers.add(player);
-    return () => void mountedPlayers.delete(player);
+    return () => {
+      mountedPlayers.delete(player);
+      player.release();
+    };
   }, [player]);
 
   return player;
 }
 
-export function VideoView({ style, testID, accessibilityLabel }: ViewProps) {
-  return <View style={style} testID={testID} accessibilityLabel={accessibilityLabel} />;
+export function VideoView(props: { player: MockVideoPlayer }) {
+  return <View {...props} testID="video-view" />;
 }

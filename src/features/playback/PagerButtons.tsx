@@ -13,7 +13,10 @@ interface PagerButtonsProps {
   noun: string;
 }
 
-/** The alternative to swiping a `VideoPager`, at the side edges of the parent. */
+/**
+ * The alternative to swiping a `VideoPager`, at the side edges of the parent. The radius gives each touch target
+ * a background on Android, without which Gesture Handler passes its touches to the pager.
+ */
 export function PagerButtons({ selection, noun }: PagerButtonsProps): ReactElement {
   const { index, selectIndex } = selection;
   return (
@@ -24,7 +27,7 @@ export function PagerButtons({ selection, noun }: PagerButtonsProps): ReactEleme
           label={`Previous ${noun}`}
           variant="overlaySmall"
           onPress={() => selectIndex(index - 1)}
-          className="absolute left-1 top-1/2 -mt-[22px]"
+          className="absolute left-1 top-1/2 -mt-[22px] rounded-full"
         />
       )}
       {hasPage(selection, index + 1) && (
@@ -33,7 +36,7 @@ export function PagerButtons({ selection, noun }: PagerButtonsProps): ReactEleme
           label={`Next ${noun}`}
           variant="overlaySmall"
           onPress={() => selectIndex(index + 1)}
-          className="absolute right-1 top-1/2 -mt-[22px]"
+          className="absolute right-1 top-1/2 -mt-[22px] rounded-full"
         />
       )}
     </>

@@ -31,7 +31,7 @@ export function SourceStatusOverlay({ status, explanations }: SourceStatusOverla
   const { title, icon, color } = HEADINGS_BY_STATUS[status];
   return (
     <View className="absolute inset-0 items-center justify-center px-2" style={{ pointerEvents: 'none' }}>
-      <View accessible role="alert" className="max-w-64 items-center gap-1 rounded-card bg-surface/95 p-4">
+      <View accessible role="alert" className="max-w-56 items-center gap-1 rounded-card bg-surface p-4">
         <IconTile icon={icon} color={color} size={44} />
         <AppText variant="bodyStrong" isCompact className="mt-1.5 text-center">
           {title}

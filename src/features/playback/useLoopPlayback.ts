@@ -44,6 +44,7 @@ export function useLoopPlayback(
     if (hasFailed) return;
     const timeMs = player.timeMs.get();
     if (!isPlaying && (timeMs < clip.startMs || timeMs >= clip.endMs)) seekTo(clip.startMs);
+    setIsScrubbing(false);
     setIsPlaying(!isPlaying);
   }
 

@@ -20,7 +20,7 @@ import { VideoFrame } from '@/features/playback/VideoFrame';
 import { VideoPager } from '@/features/playback/VideoPager';
 
 import { ActiveTakeCaption } from './ActiveTakeCaption';
-import { PlayButton } from './PlayButton';
+import { PausedIndicator } from './PausedIndicator';
 import { PlayerHeader } from './PlayerHeader';
 import { ProgressSegments } from './ProgressSegments';
 import { useCandidateActions } from './useCandidateActions';
@@ -88,7 +88,7 @@ export function CandidatePlayer({
           </PlayerHeader>
           {!isPlaying && activePlayer.status === 'ready' && (
             <>
-              <PlayButton onPress={() => setIsPlaying(true)} />
+              <PausedIndicator />
               <PagerButtons selection={selection} noun="video" />
             </>
           )}

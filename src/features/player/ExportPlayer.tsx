@@ -63,7 +63,7 @@ export function ExportPlayer({
             explanations={{ unplayable: 'This phone can’t play this video here. You can still share it.' }}
           />
           <PlayerHeader code={combination.code} parts={parts} caption={record.resolution} />
-          {status === 'ready' && <SeekBar playback={playback} durationMs={durationMs} />}
+          {durationMs > 0 && <SeekBar playback={playback} durationMs={durationMs} />}
         </VideoFrame>
       </View>
       <ActionBar className="flex-row border-t-0">

@@ -21,16 +21,16 @@ interface PlayerHeaderProps {
 export function PlayerHeader({ code, parts, caption, children }: PlayerHeaderProps): ReactElement {
   return (
     <>
-      <Scrim edge="top" height={130} opacity={0.6} />
+      <Scrim edge="top" height={84} opacity={0.55} />
       <View className="gap-2 px-3 pt-3">
         {children}
         <View className="flex-row items-start gap-2">
           <View className="flex-1 flex-row flex-wrap items-center gap-1.5 pt-1.5">
-            <View className="max-w-full rounded-thumbnail bg-background/85 px-2.5 py-[7px]">
+            <View className="max-w-full rounded-thumbnail bg-background/90 px-2.5 py-[7px]">
               <CombinationCode code={code} parts={parts} />
             </View>
             {caption !== undefined && (
-              <View className="rounded-thumbnail bg-background/45 px-2.5 py-[7px]">
+              <View className="rounded-thumbnail bg-background/70 px-2.5 py-[7px]">
                 <AppText variant="captionStrong" isTabular isCompact>
                   {caption}
                 </AppText>

@@ -32,19 +32,19 @@ function createScrubGesture(
   const { scrubTo, seekTo } = playback;
   const { timeMs } = playback.player;
 
-  function movePlayhead(x: number): number {
+  function movePlayhead({ x }: { x: number }): void {
     'worklet';
     const targetMs = interpolate(x, [0, trackWidth.get()], [0, durationMs], 'clamp');
     timeMs.set(targetMs);
-    return targetMs;
+    scheduleOnRN(scrubTo, targetMs);
   }
 
   return Gesture.Pan()
     .withTestId('seek-bar-drag')
     .minDistance(0)
-    .onBegin(({ x }) => scheduleOnRN(scrubTo, movePlayhead(x)))
-    .onUpdate(({ x }) => scheduleOnRN(scrubTo, movePlayhead(x)))
-    .onFinalize(({ x }) => scheduleOnRN(seekTo, movePlayhead(x)));
+    .onBegin(movePlayhead)
+    .onUpdate(movePlayhead)
+    .onFinalize(() => scheduleOnRN(seekTo, timeMs.get()));
 }
 
 /** The position, a draggable track and the duration, over the bottom edge of a `VideoFrame`. */

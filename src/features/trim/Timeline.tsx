@@ -1,12 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
-import { Hint } from '@/components/Hint';
 import { Touchable } from '@/components/Touchable';
 import type { TrimRange } from '@/domain/model';
-import { getTrimRange, isHeavilyTrimmed } from '@/domain/trims';
+import { getTrimRange } from '@/domain/trims';
 import { AnimatedTimecode } from '@/features/playback/AnimatedTimecode';
 
 import type { RangeBound } from './timelineDrag';
@@ -32,16 +31,7 @@ export function Timeline({
 
   return (
     <>
-      <View className="absolute inset-x-3 bottom-full gap-2 pb-1.5" style={styles.floatingControls}>
-        {(durationMs > MAX_DURATION_WITHOUT_ZOOM_MS || zoom.factor > 1) && <ZoomControl zoom={zoom} />}
-        {isHeavilyTrimmed(props.take) && (
-          <Hint
-            tone="warning"
-            message="Over half was cut as silence"
-            className="self-center rounded-control bg-raised px-3 py-2"
-          />
-        )}
-      </View>
+      {(durationMs > MAX_DURATION_WITHOUT_ZOOM_MS || zoom.factor > 1) && <ZoomControl zoom={zoom} />}
       <TimelineTrack {...props} keptRange={keptRange} zoom={zoom} />
       <View className="h-touch flex-row items-center justify-between gap-2">
         <BoundTime label="In" bound="startMs" keptRange={keptRange} durationMs={durationMs} />
@@ -82,5 +72,3 @@ function BoundTime({ label, bound, keptRange, durationMs }: BoundTimeProps): Rea
     </View>
   );
 }
-
-const styles = StyleSheet.create({ floatingControls: { pointerEvents: 'box-none' } });

@@ -3,21 +3,19 @@ import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { AppText } from '@/components/AppText';
 import type { Take, TrimRange } from '@/domain/model';
-import { getRangeDurationMs, getTrimRange } from '@/domain/trims';
-import { formatDuration } from '@/features/common/formatting';
+import { getTrimRange } from '@/domain/trims';
 import type { StepDirection } from '@/features/playback/adjustableProps';
 import { AnimatedTimecode } from '@/features/playback/AnimatedTimecode';
 import { createTapGesture } from '@/features/playback/tapGesture';
 import type { LoopPlayback } from '@/features/playback/useLoopPlayback';
 import { sizes } from '@/theme/dimensions';
 
-import { describeTrim } from './describeTrim';
 import { Playhead } from './Playhead';
 import { RangeHandles } from './RangeHandles';
 import { getAccessibilityStepMs, getTrimLimits, moveBound, type RangeBound } from './timelineDrag';
 import { getTrackTimeMs, KNOB_AREA_HEIGHT } from './timelineScale';
+import { TrimSummary } from './TrimSummary';
 import { useAudioLevels } from './useAudioLevels';
 import { useTimelineDrag } from './useTimelineDrag';
 import type { TimelineZoom } from './useTimelineZoom';
@@ -63,18 +61,7 @@ export function TimelineTrack(props: TimelineTrackProps): ReactElement {
       <View collapsable={false}>
         <View className="flex-row items-center gap-2 pb-3.5" style={{ height: KNOB_AREA_HEIGHT }}>
           <AnimatedTimecode timeMs={playback.player.timeMs} maxTimeMs={take.durationMs} variant="playhead" />
-          <AppText
-            variant="caption"
-            isCompact
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            className="flex-1 text-right"
-          >
-            <AppText variant="captionStrong" isCompact>
-              {formatDuration(getRangeDurationMs(savedRange))} kept
-            </AppText>
-            {` · ${describeTrim(take, levelsDb)}`}
-          </AppText>
+          <TrimSummary take={take} levelsDb={levelsDb} />
         </View>
         <View className="overflow-hidden rounded-thumbnail bg-background">
           <WaveformCanvas

@@ -15,6 +15,7 @@ import { resetTakeTrim, trimTake } from '@/workflows/takes';
 
 import { Timeline } from './Timeline';
 import { getTrimLimits } from './timelineDrag';
+import { useIsCompactWidth } from './useIsCompactWidth';
 
 interface TrimControlsProps {
   part: Part;
@@ -25,6 +26,7 @@ interface TrimControlsProps {
 export function TrimControls({ part, take, playback }: TrimControlsProps): ReactElement {
   const runtime = useRuntime();
   const [hasHandles, setHasHandles] = useState(false);
+  const isCompactWidth = useIsCompactWidth();
   const { autoRange } = getTrimLimits(take);
 
   function saveRange(range: TrimRange): void {
@@ -58,7 +60,8 @@ export function TrimControls({ part, take, playback }: TrimControlsProps): React
           onPress={() => setHasHandles(!hasHandles)}
         />
         <Button
-          label="Reset to auto"
+          label={isCompactWidth ? 'Reset' : 'Reset to auto'}
+          accessibilityLabel="Reset to auto"
           variant="secondary"
           isDisabled={take.trimMode === 'auto'}
           onPress={() => replaceRange(autoRange)}

@@ -22,7 +22,7 @@ interface TrimHeaderProps {
 export function TrimHeader({ title, position, onShowOptions, onDelete }: TrimHeaderProps): ReactElement {
   return (
     <>
-      <View className="absolute inset-x-3 top-1 flex-row items-center gap-2">
+      <View className="absolute inset-x-3 top-1.5 flex-row items-center gap-2">
         <IconButton icon={ChevronLeft} label="Back" variant="overlay" onPress={navigateBack} />
         <View className="flex-1 items-center">
           <AppText variant="headline" role="heading" isCompact numberOfLines={1} ellipsizeMode="middle">
@@ -37,7 +37,7 @@ export function TrimHeader({ title, position, onShowOptions, onDelete }: TrimHea
         label="Take options"
         variant="overlay"
         onPress={onShowOptions}
-        className="absolute right-3 top-14"
+        className="absolute right-3 top-[58px]"
       />
     </>
   );

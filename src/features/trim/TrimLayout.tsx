@@ -1,43 +1,46 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode } from 'react';
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import Minimize from 'lucide-react-native/icons/minimize-2';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { Scrim } from '@/components/Scrim';
 import { useBottomPadding } from '@/components/useBottomPadding';
 import { applyOpacity, colors } from '@/theme/colors';
-import { VIDEO_ASPECT_RATIO } from '@/theme/dimensions';
+import { sizes, VIDEO_ASPECT_RATIO } from '@/theme/dimensions';
 
 /** On a window with a smaller height-to-width ratio, the controls would cover a third of a full-width preview. */
 const MIN_FULL_WIDTH_RATIO = 2;
 
-/** In points, without the bottom padding. */
-const CONTROL_SCRIM_HEIGHT = 270;
-const CONTROL_SCRIM_LOCATIONS = [0, 0.22, 0.62] as const;
+const CONTROL_SCRIM_LOCATIONS = [0, 0.23, 0.62] as const;
 const CONTROL_SCRIM_COLORS = [
   applyOpacity(colors.background, 0),
-  applyOpacity(colors.background, 0.82),
+  applyOpacity(colors.background, 0.9),
   colors.background,
 ] as const;
 
 interface TrimLayoutProps {
   preview: ReactNode;
-  /** Positioned within the area of the preview that the controls leave free. */
+  /** Positioned within the area above the controls. */
   overlay: ReactNode;
   controls: ReactNode;
 }
 
-/** On a tall phone the preview is full-width and continues behind the controls. Otherwise it fits above them. */
+/** The preview is either full-width and continues behind the header and controls, or fits whole between them. */
 export function TrimLayout({ preview, overlay, controls }: TrimLayoutProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const paddingBottom = useBottomPadding();
-  const isFullWidth = height / width >= MIN_FULL_WIDTH_RATIO;
+  const [isFullWidth, setIsFullWidth] = useState(height / width >= MIN_FULL_WIDTH_RATIO);
 
   return (
-    <Screen>
+    <Screen className="overflow-hidden">
       <View className="flex-1">
-        <View style={{ height: isFullWidth ? width / VIDEO_ASPECT_RATIO : '100%' }}>{preview}</View>
-        <Scrim edge="top" height={110} opacity={0.85} />
+        <View style={isFullWidth ? { height: width / VIDEO_ASPECT_RATIO } : styles.fittedPreview}>
+          {preview}
+        </View>
+        {isFullWidth && <Scrim edge="top" height={100} opacity={1} />}
         {overlay}
       </View>
       <View className="px-gutter" style={{ paddingBottom }}>
@@ -45,9 +48,16 @@ export function TrimLayout({ preview, overlay, controls }: TrimLayoutProps): Rea
           <LinearGradient
             colors={CONTROL_SCRIM_COLORS}
             locations={CONTROL_SCRIM_LOCATIONS}
-            style={[styles.controlScrim, { height: CONTROL_SCRIM_HEIGHT + paddingBottom }]}
+            style={styles.controlScrim}
           />
         )}
+        <IconButton
+          icon={isFullWidth ? Minimize : Maximize}
+          label={isFullWidth ? 'Show whole frame' : 'Fill screen'}
+          variant="subtle"
+          onPress={() => setIsFullWidth(!isFullWidth)}
+          className="absolute -top-12 left-3 rounded-full bg-raised/90"
+        />
         {controls}
       </View>
     </Screen>
@@ -55,5 +65,7 @@ export function TrimLayout({ preview, overlay, controls }: TrimLayoutProps): Rea
 }
 
 const styles = StyleSheet.create({
-  controlScrim: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+  fittedPreview: { flex: 1, marginTop: sizes.row, marginBottom: 4 },
+  // Also keeps touches between the controls away from the preview behind them.
+  controlScrim: { position: 'absolute', top: -60, left: 0, right: 0, bottom: 0 },
 });

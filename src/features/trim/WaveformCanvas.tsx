@@ -4,7 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { TrimRange } from '@/domain/model';
-import { colors } from '@/theme/colors';
+import { applyOpacity, colors } from '@/theme/colors';
 
 import { getTrackX, HANDLE_WIDTH, TRACK_HEIGHT, type TimelineScale } from './timelineScale';
 import type { TrimLimits } from './timelineDrag';
@@ -14,6 +14,8 @@ import { convertLevelsToAmplitudes, getWaveformPoints } from './waveform';
 const BAR_WIDTH = 3;
 const HATCH_PITCH = 9;
 const HATCH_LINE_WIDTH = 1.5;
+
+const HATCH_COLOR = applyOpacity(colors.secondary, 0.22);
 
 interface WaveformCanvasProps {
   levelsDb: readonly number[];
@@ -53,9 +55,9 @@ export function WaveformCanvas({
 
   return (
     <Canvas style={{ width: trackWidth, height: TRACK_HEIGHT }} colorSpace="srgb">
-      <Rect rect={keptRect} color={colors.surface} />
+      <Rect rect={keptRect} color={colors.raised} />
       <Group clip={audibleRect} invertClip>
-        <Points points={hatchPoints} mode="lines" color={colors.border} strokeWidth={HATCH_LINE_WIDTH} />
+        <Points points={hatchPoints} mode="lines" color={HATCH_COLOR} strokeWidth={HATCH_LINE_WIDTH} />
       </Group>
       <Group strokeWidth={BAR_WIDTH} strokeCap="round">
         <Group clip={keptRect} invertClip>

@@ -6,7 +6,7 @@ import { playImpactHaptic, playSelectionHaptic } from '@/components/haptics';
 import type { TrimRange } from '@/domain/model';
 
 import { findDragTarget, moveBound, snapTime, type DragTarget, type TrimLimits } from './timelineDrag';
-import { getTrackTimeMs } from './timelineScale';
+import { getEdgeScrolledViewport, getTrackTimeMs } from './timelineScale';
 
 /** In points. */
 const DRAG_ACTIVATION_DISTANCE = 2;
@@ -32,7 +32,7 @@ export interface DragContext {
 }
 
 /** Moves the dragged control to the finger. The playhead follows a handle, so the preview shows the cut. */
-export function applyDrag(context: DragContext): void {
+function applyDrag(context: DragContext): void {
   'worklet';
   const { keptRange, playheadMs, limits } = context;
   const drag = context.drag.get();
@@ -49,6 +49,34 @@ export function applyDrag(context: DragContext): void {
   }
   playheadMs.set(timeMs);
   scheduleOnRN(context.onScrub, timeMs);
+}
+
+/** Until the drag ends, scrolls a zoomed viewport whenever the finger is beyond an end of the time axis. */
+function startEdgeScrolling(context: DragContext): void {
+  'worklet';
+  const { viewport, trackWidth, limits } = context;
+  let previousFrameMs: number | null = null;
+
+  function handleFrame(frameMs: number): void {
+    const drag = context.drag.get();
+    if (!drag) return;
+    const scale = { viewport: viewport.get(), trackWidth };
+    const elapsedMs = frameMs - (previousFrameMs ?? frameMs);
+    const newViewport = getEdgeScrolledViewport(
+      drag.fingerX + drag.offsetX,
+      elapsedMs,
+      scale,
+      limits.durationMs,
+    );
+    if (newViewport.startMs !== scale.viewport.startMs) {
+      viewport.set(newViewport);
+      applyDrag(context);
+    }
+    previousFrameMs = frameMs;
+    requestAnimationFrame(handleFrame);
+  }
+
+  requestAnimationFrame(handleFrame);
 }
 
 export function createDragGesture(context: DragContext): PanGesture {
@@ -74,6 +102,7 @@ export function createDragGesture(context: DragContext): PanGesture {
       if (drag.get()?.bound) scheduleOnRN(playImpactHaptic);
       scheduleOnRN(onDragStart);
       moveFinger(x);
+      startEdgeScrolling(context);
     })
     .onUpdate(({ x }) => moveFinger(x))
     .onEnd((_event, isCompleted) => {

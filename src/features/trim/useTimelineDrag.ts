@@ -1,12 +1,12 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import type { PanGesture } from 'react-native-gesture-handler';
-import { useAnimatedReaction, useFrameCallback, useSharedValue } from 'react-native-reanimated';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 
 import type { TrimRange } from '@/domain/model';
 import type { LoopPlayback } from '@/features/playback/useLoopPlayback';
 
-import { applyDrag, createDragGesture, type Drag, type DragContext } from './dragGesture';
-import { getEdgeScrolledViewport, getZoomedViewport } from './timelineScale';
+import { createDragGesture, type Drag, type DragContext } from './dragGesture';
+import { getZoomedViewport } from './timelineScale';
 
 interface TimelineDragOptions extends Pick<
   DragContext,
@@ -18,39 +18,25 @@ interface TimelineDragOptions extends Pick<
 
 /** Drags the playhead and the handles, and scrolls a zoomed viewport so that the playhead stays visible. */
 export function useTimelineDrag({ playback, onTrim, ...timeline }: TimelineDragOptions): PanGesture {
-  const { viewport, trackWidth } = timeline;
+  const { viewport } = timeline;
   const { durationMs } = timeline.limits;
   const playheadMs = playback.player.timeMs;
   const drag = useSharedValue<Drag | null>(null);
-  const [isDragging, setIsDragging] = useState(false);
 
   const context: DragContext = {
     ...timeline,
     drag,
     playheadMs,
     onScrub: playback.scrubTo,
-    onDragStart: () => {
-      playback.pausePlayback();
-      setIsDragging(true);
-    },
+    onDragStart: playback.pausePlayback,
     onDragEnd: (timeMs, keptRange) => {
       playback.seekTo(timeMs);
-      setIsDragging(false);
       if (keptRange) onTrim(keptRange);
     },
   };
 
-  const edgeScrolling = useFrameCallback(({ timeSincePreviousFrame }) => {
-    const currentDrag = drag.get();
-    if (!currentDrag) return;
-    const scale = { viewport: viewport.get(), trackWidth };
-    const x = currentDrag.fingerX + currentDrag.offsetX;
-    const scrolledViewport = getEdgeScrolledViewport(x, timeSincePreviousFrame ?? 0, scale, durationMs);
-    if (scrolledViewport.startMs === scale.viewport.startMs) return;
-    viewport.set(scrolledViewport);
-    applyDrag(context);
-  }, false);
-  useEffect(() => edgeScrolling.setActive(isDragging), [edgeScrolling, isDragging]);
+  // An unmounted gesture gets no final event, and its edge scrolling would never stop.
+  useEffect(() => () => drag.set(null), [drag]);
 
   useAnimatedReaction(
     () => playheadMs.get(),

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { mergeClassNames } from '@/components/mergeClassNames';
+import type { Take } from '@/domain/model';
+import { getRangeDurationMs, getTrimRange, isHeavilyTrimmed } from '@/domain/trims';
+import { formatDuration } from '@/features/common/formatting';
+
+import { describeTrim } from './describeTrim';
+import { useIsCompactWidth } from './useIsCompactWidth';
+
+export function TrimSummary({ take, levelsDb }: { take: Take; levelsDb: readonly number[] }): ReactElement {
+  const sizeClassName = useIsCompactWidth() ? 'text-micro' : undefined;
+  return (
+    <View accessible className="flex-1 flex-row justify-end">
+      <AppText variant="captionStrong" isCompact className={sizeClassName}>
+        {formatDuration(getRangeDurationMs(getTrimRange(take)))} kept ·{' '}
+      </AppText>
+      <AppText
+        variant="caption"
+        isCompact
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className={mergeClassNames('shrink', sizeClassName, isHeavilyTrimmed(take) && 'text-warning')}
+      >
+        {describeTrim(take, levelsDb)}
+      </AppText>
+    </View>
+  );
+}
