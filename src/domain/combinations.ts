@@ -4,6 +4,15 @@ import type { Clip, Combination, Project, Take } from './model';
 import { getRecord, indexById } from './records';
 import { getTakeClip, getTakeCode, getTakesByPart } from './takes';
 
+const takesByIdCache = new WeakMap<readonly Take[], ReadonlyMap<string, Take>>();
+
+/** Cached per `takes` array, because a batch looks up thousands of take ids. */
+export function getTakesById({ takes }: Project): ReadonlyMap<string, Take> {
+  const takesById = takesByIdCache.get(takes) ?? indexById(takes);
+  takesByIdCache.set(takes, takesById);
+  return takesById;
+}
+
 /** Returns the identity of a combination, which is its ordered list of take ids. */
 export function getCombinationKey({ takeIds }: Combination): string {
   return takeIds.join();
@@ -24,7 +33,7 @@ export function countCombinations(project: Project): bigint {
 
 /** Counts the combinations of the current parts and takes that have not been exported. */
 export function countUnexportedCombinations(project: Project): bigint {
-  const takesById = indexById(project.takes);
+  const takesById = getTakesById(project);
   const exportedCombinations = getExportedCombinations(project).filter((combination) =>
     matchesCurrentParts(combination, project, takesById),
   );
@@ -46,7 +55,8 @@ export function isExportedOrQueued({ status }: Combination): boolean {
 
 /** Returns the takes of `combination` in playback order, without those that have been deleted. */
 export function getCombinationTakes(project: Project, combination: Combination): Take[] {
-  return combination.takeIds.flatMap((takeId) => project.takes.find((take) => take.id === takeId) ?? []);
+  const takesById = getTakesById(project);
+  return combination.takeIds.flatMap((takeId) => takesById.get(takeId) ?? []);
 }
 
 export function getCombinationClips(project: Project, combination: Combination): Clip[] {
@@ -74,10 +84,11 @@ export function removeCombinations(
  * A combination that has an export record always stays.
  */
 export function removeInvalidCombinations(project: Project): Project {
-  const takesById = indexById(project.takes);
-  const recordedIds = new Set(project.exports.map(({ combinationId }) => combinationId));
+  const takesById = getTakesById(project);
+  // The combination of the latest export record is still `exporting` while its video is being saved.
+  const latestRecordedId = project.exports.at(-1)?.combinationId;
   return removeCombinations(project, (combination) => {
-    if (recordedIds.has(combination.id)) {
+    if (combination.status === 'exported' || combination.id === latestRecordedId) {
       return false;
     }
     return combination.status === 'candidate'

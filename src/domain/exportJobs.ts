@@ -1,5 +1,6 @@
 import { zip } from 'es-toolkit';
 
+import { getTakesById } from './combinations';
 import type { Clip, ExportJob, ExportRecord, Project } from './model';
 import { getRecord } from './records';
 
@@ -19,8 +20,9 @@ export function findJobExport(project: Project, job: ExportJob): ExportRecord | 
 /** Returns the clips of `job` with the trims from the time of queueing, without those of deleted takes. */
 export function getJobClips(project: Project, job: ExportJob): Clip[] {
   const { takeIds } = getRecord(project.combinations, job.combinationId);
+  const takesById = getTakesById(project);
   return zip(takeIds, job.trimRanges).flatMap(([takeId, trimRange]) => {
-    const take = project.takes.find(({ id }) => id === takeId);
+    const take = takesById.get(takeId);
     return take ? { takeId, fileUri: take.fileUri, ...trimRange } : [];
   });
 }

@@ -1,10 +1,7 @@
 import { removeInvalidCombinations } from './combinations';
+import { findJobExport } from './exportJobs';
 import type { ExportErrorCode, ExportJob, ExportRecord, Project } from './model';
 import { updateRecord } from './records';
-
-export function countFreeExportsUsed(project: Project): number {
-  return project.exports.filter(({ usedFreeAllowance }) => usedFreeAllowance).length;
-}
 
 export function updateJob(project: Project, jobId: string, changes: Partial<ExportJob>): Project {
   return { ...project, exportJobs: updateRecord(project.exportJobs, jobId, changes) };
@@ -19,7 +16,7 @@ export function completeJob(project: Project, job: ExportJob): Project {
   return {
     ...updateJob(project, job.id, { status: 'completed', errorCode: null, renderedFileUri: null }),
     combinations: updateRecord(project.combinations, job.combinationId, { status: 'exported' }),
-    freeExportsUsed: countFreeExportsUsed(project),
+    freeExportsUsed: project.freeExportsUsed + (findJobExport(project, job)?.usedFreeAllowance ? 1 : 0),
   };
 }
 

@@ -1,6 +1,7 @@
-import { difference } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 
-import type { Project } from './model';
+import type { Project, Take } from './model';
+import { diffRecords } from './records';
 import { getSegmentDirectory, getTakeDirectory, type SandboxPath } from './sandboxPaths';
 
 export interface ProjectPaths {
@@ -9,7 +10,7 @@ export interface ProjectPaths {
 }
 
 /** Returns the exported videos of `project` and the rendered videos that await a retry. */
-export function getRenderedVideoPaths(project: Project): SandboxPath[] {
+export function getRenderedVideoPaths(project: Pick<Project, 'exports' | 'exportJobs'>): SandboxPath[] {
   return [
     ...project.exports.map(({ outputUri }) => outputUri),
     ...project.exportJobs.flatMap(({ renderedFileUri }) => renderedFileUri ?? []),
@@ -18,20 +19,27 @@ export function getRenderedVideoPaths(project: Project): SandboxPath[] {
 
 /** Returns the paths that `oldProject` refers to and `newProject`, `undefined` after deletion, does not. */
 export function getReleasedPaths(oldProject: Project, newProject: Project | undefined): ProjectPaths {
-  const oldPaths = getProjectPaths(oldProject);
-  if (!newProject) {
-    return oldPaths;
-  }
-  const newPaths = getProjectPaths(newProject);
+  const { takes = [], exports: exportRecords = [], exportJobs = [] } = newProject ?? {};
+  const { removed, added } = diffRecords(oldProject.takes, takes);
+  const [oldPaths, newPaths] = [getTakePaths(removed), getTakePaths(added)];
+  // A job and its export record refer to the same file for a while, and either can outlast the other.
+  const videoPaths = getRenderedVideoPaths({
+    exports: diffRecords(oldProject.exports, exportRecords).removed,
+    exportJobs: diffRecords(oldProject.exportJobs, exportJobs).removed,
+  }).filter(
+    (path) =>
+      !exportJobs.some(({ renderedFileUri }) => renderedFileUri === path) &&
+      !exportRecords.findLast(({ outputUri }) => outputUri === path),
+  );
   return {
     directories: difference(oldPaths.directories, newPaths.directories),
-    files: difference(oldPaths.files, newPaths.files),
+    files: [...difference(oldPaths.files, newPaths.files), ...uniq(videoPaths)],
   };
 }
 
-function getProjectPaths(project: Project): ProjectPaths {
+function getTakePaths(takes: readonly Take[]): ProjectPaths {
   return {
-    directories: project.takes.flatMap(({ id }) => [getTakeDirectory(id), getSegmentDirectory(id)]),
-    files: [...project.takes.map(({ thumbnailUri }) => thumbnailUri), ...getRenderedVideoPaths(project)],
+    directories: takes.flatMap(({ id }) => [getTakeDirectory(id), getSegmentDirectory(id)]),
+    files: takes.map(({ thumbnailUri }) => thumbnailUri),
   };
 }

@@ -1,10 +1,9 @@
 import {
-  getCombinationKey,
+  getCandidates,
   isExportedOrQueued,
   removeCombinations,
   removeInvalidCombinations,
 } from './combinations';
-import { countFreeExportsUsed } from './exportOutcomes';
 import type { Combination, ExportJob, Generators, Project } from './model';
 import { createInitialParts, DEFAULT_PARTS } from './projects';
 
@@ -22,7 +21,7 @@ export function reconcileProject(project: Project, generators: Generators): Proj
   });
   const parts =
     project.parts.length > 0 ? project.parts : createInitialParts(project.id, DEFAULT_PARTS, generators);
-  const freeExportsUsed = countFreeExportsUsed(project);
+  const freeExportsUsed = project.exports.filter(({ usedFreeAllowance }) => usedFreeAllowance).length;
   return removeRepeatedCandidates(
     removeInvalidCombinations({ ...project, parts, combinations, exportJobs, freeExportsUsed }),
   );
@@ -47,15 +46,15 @@ function deriveStatus(hasExportRecord: boolean, job: ExportJob | undefined): Com
   return job.status === 'queued' ? 'exporting' : 'failed';
 }
 
+/** Compares codes, which are unique per list of takes within a project and are already built. */
 function removeRepeatedCandidates(project: Project): Project {
-  const usedKeys = new Set(project.combinations.filter(isExportedOrQueued).map(getCombinationKey));
+  const usedCodes = new Set(project.combinations.filter(isExportedOrQueued).map(({ code }) => code));
   const repeatedIds = new Set<string>();
-  for (const candidate of project.combinations.filter(({ status }) => status === 'candidate')) {
-    const key = getCombinationKey(candidate);
-    if (usedKeys.has(key)) {
-      repeatedIds.add(candidate.id);
+  for (const { id, code } of getCandidates(project)) {
+    if (usedCodes.has(code)) {
+      repeatedIds.add(id);
     }
-    usedKeys.add(key);
+    usedCodes.add(code);
   }
   return removeCombinations(project, ({ id }) => repeatedIds.has(id));
 }

@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { difference, invariant } from 'es-toolkit';
 
 interface Identified {
   id: string;
@@ -17,7 +17,27 @@ export function updateRecord<T extends Identified>(
   id: string,
   changes: Partial<T>,
 ): T[] {
-  return records.map((record) => (record.id === id ? { ...record, ...changes } : record));
+  const updatedRecords = records.slice();
+  const index = records.findLastIndex((record) => record.id === id);
+  if (records[index]) {
+    updatedRecords[index] = { ...records[index], ...changes };
+  }
+  return updatedRecords;
+}
+
+/** Compares by reference, so an updated record is `removed` in its old form and `added` in its new one. */
+export function diffRecords<T extends Identified>(
+  oldRecords: readonly T[],
+  newRecords: readonly T[],
+): { removed: T[]; added: T[] } {
+  // Most changes are near the end of a long history, and skipping the common prefix avoids hashing it.
+  let prefixLength = oldRecords === newRecords ? oldRecords.length : 0;
+  while (prefixLength < oldRecords.length && oldRecords[prefixLength] === newRecords[prefixLength]) {
+    prefixLength += 1;
+  }
+  const oldSuffix = oldRecords.slice(prefixLength);
+  const newSuffix = newRecords.slice(prefixLength);
+  return { removed: difference(oldSuffix, newSuffix), added: difference(newSuffix, oldSuffix) };
 }
 
 export function indexById<T extends Identified>(records: readonly T[]): Map<string, T> {

@@ -1,5 +1,6 @@
 import { groupBy, invariant, isEqual, omit, sortBy, union } from 'es-toolkit';
 
+import { getExportedCombinations } from '@/domain/combinations';
 import {
   combinationSchema,
   exportJobSchema,
@@ -23,6 +24,12 @@ import { isNewerVersionKey } from './storageKeys';
 
 export class NewerVersionError extends Error {
   override readonly name = 'NewerVersionError';
+}
+
+/** `oldProject` is undefined for a created project, and `newProject` for a deleted one. */
+interface ProjectChange {
+  oldProject: Project | undefined;
+  newProject: Project | undefined;
 }
 
 /** Stores projects as one collection per record type, and writes only what changed. */
@@ -74,6 +81,7 @@ export class ProjectRepository {
       'Storage has records, but the key of at least one collection is missing',
     );
     repository.assembleProjects();
+    repository.listProjects().forEach(assertCompleteHistory);
     return repository;
   }
 
@@ -93,29 +101,45 @@ export class ProjectRepository {
     for (const collection of this.collections) {
       await collection.createKey();
     }
-    for (const projectId of union([...this.projectsById.keys()], [...projectsById.keys()])) {
-      this.replaceProject(this.projectsById.get(projectId), projectsById.get(projectId));
-    }
+    const changes = union([...this.projectsById.keys()], [...projectsById.keys()])
+      .map((id) => ({ oldProject: this.projectsById.get(id), newProject: projectsById.get(id) }))
+      .filter(({ oldProject, newProject }) => oldProject !== newProject);
+
+    changes.forEach((change) => this.applyDeletions(change));
+    await this.writeChangedChunks();
+
+    changes.forEach((change) => this.applyChanges(change));
     this.projectsById = projectsById;
+    await this.writeChangedChunks();
+  }
+
+  /**
+   * Deleting a part frees its code, and deleting a part's last take lets its code change. These deletions
+   * are stored first, so that process death cannot restore a record whose code has a new meaning.
+   */
+  private applyDeletions({ oldProject, newProject }: ProjectChange): void {
+    this.projects.applyDeletions(getProjectRecords(oldProject), getProjectRecords(newProject));
+    this.parts.applyDeletions(oldProject?.parts ?? [], newProject?.parts ?? []);
+    this.takes.applyDeletions(oldProject?.takes ?? [], newProject?.takes ?? []);
+  }
+
+  private applyChanges({ oldProject, newProject }: ProjectChange): void {
+    const oldRecords = getProjectRecords(oldProject);
+    const newRecords = getProjectRecords(newProject);
+    if (!isEqual(oldRecords, newRecords)) {
+      this.projects.applyChanges(oldRecords, newRecords);
+    }
+    this.parts.applyChanges(oldProject?.parts ?? [], newProject?.parts ?? []);
+    this.takes.applyChanges(oldProject?.takes ?? [], newProject?.takes ?? []);
+    this.combinations.applyChanges(oldProject?.combinations ?? [], newProject?.combinations ?? []);
+    this.exports.applyChanges(oldProject?.exports ?? [], newProject?.exports ?? []);
+    this.exportJobs.applyChanges(oldProject?.exportJobs ?? [], newProject?.exportJobs ?? []);
+  }
+
+  private async writeChangedChunks(): Promise<void> {
     for (const collection of this.collections) {
       await collection.writeChangedChunks();
     }
-  }
-
-  private replaceProject(oldProject: Project | undefined, newProject: Project | undefined): void {
-    if (oldProject === newProject) {
-      return;
-    }
-    const oldRecords = oldProject ? [getProjectRecord(oldProject)] : [];
-    const newRecords = newProject ? [getProjectRecord(newProject)] : [];
-    if (!isEqual(oldRecords, newRecords)) {
-      this.projects.replaceRecords(oldRecords, newRecords);
-    }
-    this.parts.replaceRecords(oldProject?.parts ?? [], newProject?.parts ?? []);
-    this.takes.replaceRecords(oldProject?.takes ?? [], newProject?.takes ?? []);
-    this.combinations.replaceRecords(oldProject?.combinations ?? [], newProject?.combinations ?? []);
-    this.exports.replaceRecords(oldProject?.exports ?? [], newProject?.exports ?? []);
-    this.exportJobs.replaceRecords(oldProject?.exportJobs ?? [], newProject?.exportJobs ?? []);
   }
 
   private assembleProjects(): void {
@@ -131,7 +155,7 @@ export class ProjectRepository {
       const groups = groupBy(collection.listRecords(), (record) => findParent(record)?.projectId ?? '');
       for (const [projectId, records] of Object.entries(groups)) {
         if (!projectRecordsById.has(projectId)) {
-          collection.replaceRecords(records, []);
+          collection.applyDeletions(records, []);
         }
       }
       return groups;
@@ -157,6 +181,15 @@ export class ProjectRepository {
   }
 }
 
-function getProjectRecord(project: Project): ProjectRecord {
-  return omit(project, ['parts', 'takes', 'combinations', 'exports', 'exportJobs']);
+function getProjectRecords(project: Project | undefined): ProjectRecord[] {
+  return project ? [omit(project, ['parts', 'takes', 'combinations', 'exports', 'exportJobs'])] : [];
+}
+
+/** A combination is stored as `exported` only after its export record, so a shortfall is lost data. */
+function assertCompleteHistory(project: Project): void {
+  const exportedCount = getExportedCombinations(project).length;
+  invariant(
+    project.exports.length >= exportedCount,
+    `Project ${project.id} has ${exportedCount} exported combinations but ${project.exports.length} export records`,
+  );
 }
