@@ -1,9 +1,11 @@
+import { invariant } from 'es-toolkit';
 import PQueue from 'p-queue';
 
 import type { Project } from '@/domain/model';
 import { getReleasedPaths, type ProjectPaths } from '@/domain/projectFiles';
 import { reconcileProject } from '@/domain/reconciliation';
 import { indexById } from '@/domain/records';
+import type { SandboxPath } from '@/domain/sandboxPaths';
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/appStore';
 import { ProjectRepository } from '@/store/persistence/ProjectRepository';
@@ -16,7 +18,9 @@ export class ProjectWriter {
   private readonly services: Services;
   private readonly store: AppStore;
   private readonly saveQueue = new PQueue({ concurrency: 1 });
+  /** One entry per change that is not persisted yet. */
   private readonly releasedPaths: ProjectPaths[] = [];
+  private readonly filesAwaitingDeletion = new Set<SandboxPath>();
   /** `null` until a load succeeds, so that unreadable data is never overwritten. */
   private repository: ProjectRepository | null = null;
 
@@ -26,12 +30,13 @@ export class ProjectWriter {
   }
 
   async loadProjects(): Promise<{ hasStoredData: boolean }> {
-    this.repository = await ProjectRepository.openStorage(this.services.keyValueStorage);
-    const projects = this.repository
+    const repository = await ProjectRepository.openStorage(this.services.keyValueStorage);
+    const projects = repository
       .listProjects()
       .map((project) => reconcileProject(project, this.services.generators));
+    this.repository = repository;
     this.store.setState({ projectsById: indexById(projects) });
-    return { hasStoredData: this.repository.hasStoredData() };
+    return { hasStoredData: repository.hasStoredData() };
   }
 
   addProject(project: Project): void {
@@ -68,10 +73,15 @@ export class ProjectWriter {
         this.store.setState({ hasSaveError: !isSaved });
       }
       if (isSaved) {
-        await this.deletePaths(this.releasedPaths.splice(0, releasedCount));
+        void this.deletePaths(this.releasedPaths.splice(0, releasedCount));
       }
       return isSaved;
     });
+  }
+
+  /** A new file at such a path would be deleted, even if the released file no longer exists. */
+  isAwaitingDeletion(path: SandboxPath): boolean {
+    return this.filesAwaitingDeletion.has(path);
   }
 
   private replaceProject(projectId: string, newProject: Project | undefined): void {
@@ -81,7 +91,9 @@ export class ProjectWriter {
       return;
     }
     if (oldProject) {
-      this.releasedPaths.push(getReleasedPaths(oldProject, newProject));
+      const paths = getReleasedPaths(oldProject, newProject);
+      this.releasedPaths.push(paths);
+      paths.files.forEach((file) => this.filesAwaitingDeletion.add(file));
     }
     if (newProject) {
       projectsById.set(projectId, newProject);
@@ -94,7 +106,8 @@ export class ProjectWriter {
 
   private async writeProjects(): Promise<boolean> {
     try {
-      await this.repository?.saveProjects(this.store.getState().projectsById);
+      invariant(this.repository, 'saveChanges requires a successful loadProjects');
+      await this.repository.saveProjects(this.store.getState().projectsById);
       return true;
     } catch (error) {
       this.services.logError('Persisting the projects failed', error);
@@ -104,15 +117,14 @@ export class ProjectWriter {
 
   private async deletePaths(releasedPaths: readonly ProjectPaths[]): Promise<void> {
     const { fileStorage, logError } = this.services;
-    try {
-      for (const directory of releasedPaths.flatMap(({ directories }) => directories)) {
-        await fileStorage.deleteDirectory(directory);
-      }
-      for (const file of releasedPaths.flatMap(({ files }) => files)) {
-        await fileStorage.deleteFile(file);
-      }
-    } catch (error) {
-      logError('Deleting released files failed; the next launch deletes them', error);
+    const logFailure = (error: unknown): void =>
+      logError('Deleting a released path failed; the next launch deletes it', error);
+    for (const directory of releasedPaths.flatMap(({ directories }) => directories)) {
+      await fileStorage.deleteDirectory(directory).catch(logFailure);
+    }
+    for (const file of releasedPaths.flatMap(({ files }) => files)) {
+      await fileStorage.deleteFile(file).catch(logFailure);
+      this.filesAwaitingDeletion.delete(file);
     }
   }
 }

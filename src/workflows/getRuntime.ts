@@ -32,6 +32,7 @@ function createRuntime(services: Services): Runtime {
     importAnalysisQueue: new PQueue({ concurrency: IMPORT_CONCURRENCY, autoStart: false }),
     importCommitQueue: new PQueue({ concurrency: 1 }),
     sharedAtMsByPath: new Map(),
+    photoSavesByPath: new Map(),
     proGrantCount: 0,
   };
   new ExportQueue(runtime).watchStore();

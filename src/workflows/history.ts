@@ -9,8 +9,24 @@ export type SaveExportResult = 'saved' | 'permission-denied' | 'missing' | 'no-s
 
 export type ExportResults = Pick<ExportRecord, 'isPosted' | 'viewCount' | 'saleCount'>;
 
-/** Saves an already exported video to the photo library. This never costs a free export. */
-export async function saveExportToPhotos(
+/**
+ * Saves an already exported video to the photo library. This never costs a free export.
+ * Concurrent calls for one video share one save.
+ */
+export function saveExportToPhotos(
+  runtime: Runtime,
+  projectId: string,
+  record: ExportRecord,
+): Promise<SaveExportResult> {
+  const { photoSavesByPath } = runtime;
+  const result =
+    photoSavesByPath.get(record.outputUri) ??
+    saveVideo(runtime, projectId, record).finally(() => photoSavesByPath.delete(record.outputUri));
+  photoSavesByPath.set(record.outputUri, result);
+  return result;
+}
+
+async function saveVideo(
   runtime: Runtime,
   projectId: string,
   record: ExportRecord,

@@ -4,7 +4,7 @@ import { NewerVersionError } from '@/store/persistence/ProjectRepository';
 import { selectPendingEntries } from '@/store/selectors';
 
 import { loadCachedEntitlement, refreshEntitlement } from './entitlement';
-import { deleteUnreferencedTakeFiles, recoverInterruptedFiles } from './launchCleanup';
+import { deleteUnreferencedFiles, recoverInterruptedFiles } from './launchCleanup';
 import type { Runtime } from './runtime';
 
 /**
@@ -37,7 +37,7 @@ export async function launchApp(runtime: Runtime): Promise<void> {
   void refreshEntitlement(runtime);
 
   if (hasStoredData) {
-    await Promise.all([projectWriter.saveChanges(), deleteUnreferencedTakeFiles(runtime)]);
+    await Promise.all([projectWriter.saveChanges(), deleteUnreferencedFiles(runtime)]);
   }
   runtime.importAnalysisQueue.start();
 }

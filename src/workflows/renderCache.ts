@@ -1,13 +1,15 @@
 import { groupBy, sortBy, sumBy } from 'es-toolkit';
 
-import { findJobExport, getJobClips } from '@/domain/exportJobs';
+import { findJobExport } from '@/domain/exportJobs';
 import { MAX_RENDER_CACHE_BYTES } from '@/domain/limits';
+import { getRecord } from '@/domain/records';
 import {
+  getFileName,
   getParentDirectory,
-  getSegmentDirectory,
   RENDER_CACHE_DIRECTORY,
   TAKES_DIRECTORY,
   UNSAVED_EXPORTS_DIRECTORY,
+  type SandboxPath,
 } from '@/domain/sandboxPaths';
 import type { StoredFile } from '@/services/fileStorage';
 import { selectPendingEntries, selectProjects } from '@/store/selectors';
@@ -24,7 +26,7 @@ export interface StorageUsage {
 
 export interface ClearCacheResult {
   freedBytes: number;
-  /** Cached files that stayed because a queued export or a recent share needs them. */
+  /** Cached files that stayed because a queued export, a save or a recent share needs them. */
   inUseBytes: number;
 }
 
@@ -38,7 +40,7 @@ export async function measureStorageUsage({ services: { fileStorage } }: Runtime
 
 export async function clearRenderCache(runtime: Runtime): Promise<ClearCacheResult> {
   const files = await runtime.services.fileStorage.listFiles(RENDER_CACHE_DIRECTORY);
-  const freedBytes = await deleteFiles(runtime, excludeFilesInUse(runtime, files));
+  const freedBytes = await deleteUnusedFiles(runtime, files);
   return { freedBytes, inUseBytes: sumFileSizes(files) - freedBytes };
 }
 
@@ -47,11 +49,11 @@ export async function enforceRenderCacheLimit(runtime: Runtime): Promise<void> {
   try {
     const files = await runtime.services.fileStorage.listFiles(RENDER_CACHE_DIRECTORY);
     let excessBytes = sumFileSizes(files) - MAX_RENDER_CACHE_BYTES;
-    for (const entry of groupByLastUse(excludeLatestBatch(runtime, excludeFilesInUse(runtime, files)))) {
+    for (const entry of groupByLastUse(excludeLatestBatch(runtime, files))) {
       if (excessBytes <= 0) {
         return;
       }
-      excessBytes -= await deleteFiles(runtime, entry);
+      excessBytes -= await deleteUnusedFiles(runtime, entry);
     }
   } catch (error) {
     runtime.services.logError('Evicting cached renders failed', error);
@@ -64,32 +66,37 @@ function groupByLastUse(files: readonly StoredFile[]): StoredFile[][] {
   return sortBy(entries, [(entry) => Math.max(...entry.map(({ modifiedAtMs }) => modifiedAtMs))]);
 }
 
-function excludeFilesInUse(runtime: Runtime, files: readonly StoredFile[]): StoredFile[] {
-  const clips = selectPendingEntries(runtime.store.getState()).flatMap(({ project, job }) =>
-    getJobClips(project, job),
+function isFileInUse(runtime: Runtime, path: SandboxPath): boolean {
+  // The directory of a segment is named after its take id.
+  const directoryName = getFileName(getParentDirectory(path));
+  const isSegmentOfPendingJob = selectPendingEntries(runtime.store.getState()).some(({ project, job }) =>
+    getRecord(project.combinations, job.combinationId).takeIds.includes(directoryName),
   );
-  const directoriesInUse = new Set(clips.map(({ takeId }) => getSegmentDirectory(takeId)));
-  return files.filter(
-    ({ path }) => !directoriesInUse.has(getParentDirectory(path)) && !isRecentlyShared(runtime, path),
-  );
+  return isSegmentOfPendingJob || runtime.photoSavesByPath.has(path) || isRecentlyShared(runtime, path);
 }
 
 /** Only the latest batch still has export jobs. */
 function excludeLatestBatch({ store }: Runtime, files: readonly StoredFile[]): StoredFile[] {
   const latestPaths = new Set(
     selectProjects(store.getState()).flatMap((project) =>
-      project.exportJobs.map((job) => findJobExport(project, job)?.outputUri),
+      project.exportJobs
+        .filter(({ status }) => status === 'completed')
+        .map((job) => findJobExport(project, job)?.outputUri),
     ),
   );
   return files.filter(({ path }) => !latestPaths.has(path));
 }
 
-/** Returns the number of bytes freed. */
-async function deleteFiles({ services }: Runtime, files: readonly StoredFile[]): Promise<number> {
-  for (const { path } of files) {
-    await services.fileStorage.deleteFile(path);
+/** Checks each file right before its deletion, because an export can start meanwhile. Returns the bytes freed. */
+async function deleteUnusedFiles(runtime: Runtime, files: readonly StoredFile[]): Promise<number> {
+  let freedBytes = 0;
+  for (const { path, sizeBytes } of files) {
+    if (!isFileInUse(runtime, path)) {
+      await runtime.services.fileStorage.deleteFile(path);
+      freedBytes += sizeBytes;
+    }
   }
-  return sumFileSizes(files);
+  return freedBytes;
 }
 
 function sumFileSizes(files: readonly StoredFile[]): number {

@@ -7,6 +7,8 @@ import type { Services } from '@/services/services';
 
 import type { Runtime } from './runtime';
 
+export const THUMBNAIL_EXTENSION = '.jpg';
+
 const audioLevelsSchema = z.array(z.number());
 
 /** Each thumbnail has a new file name, because the image component caches by URI. */
@@ -16,7 +18,7 @@ export async function writeThumbnail(
   trimRange: TrimRange,
 ): Promise<Pick<Take, 'thumbnailUri' | 'thumbnailTimeMs'>> {
   const thumbnailTimeMs = getThumbnailTimeMs(trimRange);
-  const thumbnailUri: SandboxPath = `${getTakeDirectory(take.id)}/${generators.createId()}.jpg`;
+  const thumbnailUri: SandboxPath = `${getTakeDirectory(take.id)}/${generators.createId()}${THUMBNAIL_EXTENSION}`;
   await fileStorage.moveFile(await mediaProcessor.thumbnail(take.fileUri, thumbnailTimeMs), thumbnailUri);
   return { thumbnailUri, thumbnailTimeMs };
 }

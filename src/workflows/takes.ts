@@ -55,15 +55,21 @@ function changeTrim(
     ...project,
     takes: updateRecord(project.takes, takeId, take),
   }));
-  if (take.thumbnailTimeMs < take.trimStartMs || take.thumbnailTimeMs >= take.trimEndMs) {
-    void replaceThumbnail(runtime, projectId, take);
+  if (!isWithinTrim(take, take.thumbnailTimeMs)) {
+    // The priority puts the thumbnail ahead of waiting imports.
+    void runtime.importAnalysisQueue.add(() => replaceThumbnail(runtime, projectId, take), { priority: 1 });
   }
+}
+
+function isWithinTrim(take: Take, timeMs: number): boolean {
+  return timeMs >= take.trimStartMs && timeMs < take.trimEndMs;
 }
 
 async function replaceThumbnail(runtime: Runtime, projectId: string, take: Take): Promise<void> {
   try {
     const thumbnail = await writeThumbnail(runtime.services, take, getTrimRange(take));
-    if (findTake(runtime, projectId, take.id)) {
+    const currentTake = findTake(runtime, projectId, take.id);
+    if (currentTake && isWithinTrim(currentTake, thumbnail.thumbnailTimeMs)) {
       runtime.projectWriter.updateProject(projectId, (project) => ({
         ...project,
         takes: updateRecord(project.takes, take.id, thumbnail),

@@ -82,7 +82,7 @@ async function recordAndSave(
   const { projectWriter, services } = runtime;
   projectWriter.updateProject(project.id, (current) => ({
     ...current,
-    exports: [...current.exports, record],
+    exports: current.exports.concat(record),
   }));
   if (!(await projectWriter.saveChanges())) {
     throw new Error(`Export record ${record.id} was not persisted`);

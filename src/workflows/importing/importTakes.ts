@@ -118,7 +118,8 @@ function hasPart(state: AppState, part: Part): boolean {
   return state.projectsById.get(part.projectId)?.parts.some(({ id }) => id === part.id) ?? false;
 }
 
-function isPartFull(state: AppState, part: Part): boolean {
+/** Counts the imports in progress as takes. */
+export function isPartFull(state: AppState, part: Part): boolean {
   const project = state.projectsById.get(part.projectId);
   const takeCount = project ? getPartTakes(project, part.id).length : 0;
   return takeCount + countPendingImports(state, part.id) >= MAX_TAKES_PER_PART;
