@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Message } from '@/components/Message';
 import { Sheet } from '@/components/Sheet';
-import { useToast } from '@/components/Toast';
-import { useServices } from '@/services/ServicesContext';
+
+import { useOpenSystemSettings } from './useOpenSystemSettings';
 
 const TITLE = 'Photo access is off';
 
@@ -17,15 +17,11 @@ interface PhotoPermissionSheetProps {
 }
 
 export function PhotoPermissionSheet({ onChooseVideos, onClose }: PhotoPermissionSheetProps): ReactElement {
-  const { openSystemSettings, logError } = useServices();
-  const showToast = useToast();
+  const openSystemSettings = useOpenSystemSettings();
 
   function openSettings(): void {
     onClose();
-    openSystemSettings().catch((error: unknown) => {
-      logError('Opening the system settings failed', error);
-      showToast('Open your phone’s Settings and find Takemix there.', 'warning');
-    });
+    openSystemSettings();
   }
 
   function chooseVideos(): void {

@@ -1,4 +1,5 @@
 import { router, useNavigation } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -62,7 +63,7 @@ export function GenerateBar({
     <ActionBar className="gap-0 pt-0">
       <View className="min-h-touch flex-row items-center justify-between gap-2">
         {isDisabled ? (
-          <Hint tone="warning" message={hint} className="flex-1 py-2.5" />
+          <Hint tone="warning" icon={Info} message={hint} className="flex-1 py-2.5" />
         ) : (
           <>
             <SamplingPicker project={project} />

@@ -38,7 +38,10 @@ export function useAddTakes(
   }
 
   async function addTakes(): Promise<void> {
-    if (takeCount + countPendingImports(runtime.store.getState(), part.id) >= MAX_TAKES_PER_PART) {
+    const state = runtime.store.getState();
+    if (state.pickingPartId !== null && state.pickingPartId !== part.id) {
+      showToast('Still getting your last videos. Try again in a moment.', 'info');
+    } else if (takeCount + countPendingImports(state, part.id) >= MAX_TAKES_PER_PART) {
       showToast(`A part holds up to ${MAX_TAKES_PER_PART} takes. Delete one to add more.`, 'warning');
     } else if ((await requestPermission(runtime.services)) === 'denied') {
       setIsExplainingPermission(true);

@@ -48,7 +48,7 @@ export function PartHeader({
           <PartBadge part={part} />
         </View>
       </Sortable.Handle>
-      <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+      <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2 py-1.5">
         <AppText variant="headline" role="heading" numberOfLines={1} className="max-w-full">
           {part.name}
         </AppText>
@@ -59,7 +59,7 @@ export function PartHeader({
       <Touchable
         aria-label={`Add takes to ${part.name}`}
         onPress={() => onAddTakes()}
-        className="min-h-touch flex-row items-center gap-1 pl-2 pr-1"
+        className="min-h-touch flex-row items-center gap-1 pl-1.5"
       >
         <Plus size={16} color={colors.accent} />
         <AppText variant="captionStrong" isCompact className="text-accent">

@@ -36,7 +36,13 @@ export function PartSection({ project, part }: { project: Project; part: Part })
       {takes.length + pendingImportCount === 0 ? (
         <EmptyPart part={part} isPicking={isPicking} onAddTakes={addTakes} />
       ) : (
-        <TakeList project={project} part={part} takes={takes} placeholderCount={placeholderCount} />
+        <TakeList
+          project={project}
+          part={part}
+          takes={takes}
+          placeholderCount={placeholderCount}
+          onAddTakes={addTakes}
+        />
       )}
       <ImportFailures partId={part.id} />
       {permissionSheet}

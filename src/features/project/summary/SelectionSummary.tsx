@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, upperFirst } from 'es-toolkit';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pin from 'lucide-react-native/icons/pin';
 import type { ReactElement } from 'react';
@@ -35,15 +35,15 @@ export function SelectionSummary({
   const pinnedCodes = getTakeCodes(project, 'pinned');
   const skippedCodes = getTakeCodes(project, 'skipped');
   const title = compact([
-    pinnedCodes.length > 0 && `Only ${formatList(pinnedCodes)}`,
-    skippedCodes.length > 0 && `Skipping ${formatList(skippedCodes)}`,
-  ]).join(' · ');
+    pinnedCodes.length > 0 && `only ${formatList(pinnedCodes)}`,
+    skippedCodes.length > 0 && `skipping ${formatList(skippedCodes)}`,
+  ]).join(', ');
 
   return (
-    <View className="min-h-row flex-row items-center gap-3 py-2">
+    <View className="min-h-row flex-row items-center gap-3 py-1.5">
       <IconTile icon={pinnedCodes.length > 0 ? Pin : EyeOff} size={36} />
       <View accessible className="flex-1">
-        <AppText variant="captionStrong">{title}</AppText>
+        <AppText variant="captionStrong">{upperFirst(title)}</AppText>
         <AppText variant="caption">{formatCount(availableCount, 'new combination')}</AppText>
       </View>
       <Button

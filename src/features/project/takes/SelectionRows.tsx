@@ -5,35 +5,29 @@ import PinOff from 'lucide-react-native/icons/pin-off';
 import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/ListRow';
-import type { Part, Project, Take, TakeSelection } from '@/domain/model';
+import type { Project, Take, TakeSelection } from '@/domain/model';
 import { canSkipTake } from '@/domain/takeSelection';
 
 interface SelectionRowProps {
   take: Take;
-  part: Part;
   onChange: (selection: TakeSelection) => void;
 }
 
-export function PinRow({ take, part, onChange }: SelectionRowProps): ReactElement {
+export function PinRow({ take, onChange }: SelectionRowProps): ReactElement {
   if (take.selection === 'pinned') {
     return <ListRow label="Use the other takes too" icon={PinOff} onPress={() => onChange('included')} />;
   }
   return (
     <ListRow
       label="Use only this take"
-      description={`Every new video gets this ${part.name}`}
+      description="It goes into every new video"
       icon={Pin}
       onPress={() => onChange('pinned')}
     />
   );
 }
 
-export function SkipRow({
-  project,
-  take,
-  part,
-  onChange,
-}: SelectionRowProps & { project: Project }): ReactElement {
+export function SkipRow({ project, take, onChange }: SelectionRowProps & { project: Project }): ReactElement {
   if (take.selection === 'skipped') {
     return <ListRow label="Use in new batches" icon={Eye} onPress={() => onChange('included')} />;
   }
@@ -41,7 +35,7 @@ export function SkipRow({
   return (
     <ListRow
       label="Skip in new batches"
-      description={canSkip ? undefined : `${part.name} needs at least one take`}
+      description={canSkip ? undefined : 'Each part needs at least one take'}
       icon={EyeOff}
       isDisabled={!canSkip}
       onPress={() => onChange('skipped')}

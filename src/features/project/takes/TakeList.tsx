@@ -1,14 +1,16 @@
 import { clamp, range } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View, type FlatList } from 'react-native';
+import { useWindowDimensions, View, type FlatList, type ScaledSize } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import type { Part, Project, Take } from '@/domain/model';
 import { getSelectedTakes } from '@/domain/takeSelection';
 import { sizes } from '@/theme/dimensions';
+import { maxFontScales } from '@/theme/typography';
 
 import { ImportTile } from '../importing/ImportTile';
+import { AddTile } from './AddTile';
 import { TakeButton } from './TakeButton';
 import { TakeOptionsSheet } from './TakeOptionsSheet';
 
@@ -26,19 +28,29 @@ interface TakeListProps {
   takes: readonly Take[];
   /** The number of import tiles after the takes. */
   placeholderCount: number;
+  onAddTakes: () => void;
 }
 
-function getTileWidth(windowWidth: number): number {
-  const rowWidth = windowWidth - 2 * sizes.gutter;
-  return clamp((rowWidth + TILE_GAP) / VISIBLE_TILE_COUNT - TILE_GAP, MIN_TILE_WIDTH, MAX_TILE_WIDTH);
+function getTileWidth({ width, fontScale }: ScaledSize): number {
+  const minWidth = MIN_TILE_WIDTH * Math.min(fontScale, maxFontScales.compact);
+  const rowWidth = width - 2 * sizes.gutter;
+  return clamp((rowWidth + TILE_GAP) / VISIBLE_TILE_COUNT - TILE_GAP, minWidth, MAX_TILE_WIDTH);
 }
 
 /** The virtualized horizontal row of a part's takes. */
-export function TakeList({ project, part, takes, placeholderCount }: TakeListProps): ReactElement {
+export function TakeList({
+  project,
+  part,
+  takes,
+  placeholderCount,
+  onAddTakes,
+}: TakeListProps): ReactElement {
   const listRef = useRef<FlatList<Take | null>>(null);
-  const cellWidth = getTileWidth(useWindowDimensions().width) + TILE_GAP;
+  const tileWidth = getTileWidth(useWindowDimensions());
+  const cellWidth = tileWidth + TILE_GAP;
   const [optionsTakeId, setOptionsTakeId] = useState<string | null>(null);
   const optionsTake = takes.find(({ id }) => id === optionsTakeId);
+  const items = [...takes, ...range(placeholderCount).map(() => null)];
   const selectedTakes = getSelectedTakes(project, part.id);
 
   function openTrimEditor(takeId: string): void {
@@ -54,7 +66,7 @@ export function TakeList({ project, part, takes, placeholderCount }: TakeListPro
       <Animated.FlatList
         ref={listRef}
         horizontal
-        data={[...takes, ...range(placeholderCount).map(() => null)]}
+        data={items}
         keyExtractor={(take, index) => take?.id ?? String(index)}
         renderItem={({ item: take, index }) => (
           <View style={{ width: cellWidth, paddingRight: TILE_GAP }}>
@@ -76,6 +88,9 @@ export function TakeList({ project, part, takes, placeholderCount }: TakeListPro
           length: cellWidth,
           offset: sizes.gutter + index * cellWidth,
         })}
+        ListFooterComponent={
+          items.length < VISIBLE_TILE_COUNT ? <AddTile width={tileWidth} onPress={onAddTakes} /> : null
+        }
         initialNumToRender={VISIBLE_TILE_COUNT + 1}
         windowSize={5}
         itemLayoutAnimation={LinearTransition}

@@ -25,10 +25,16 @@ export function TakeMarks({ take, isSelected, isMissing }: TakeMarksProps): Reac
     return <StatusOverlay icon={EyeOff} label="Skipped" color={colors.foreground} />;
   return (
     <>
-      <View className="absolute right-1 top-1 flex-row gap-0.5">
-        {isHeavilyTrimmed(take) && <CornerBadge icon={Scissors} color={colors.warning} />}
-        {take.selection === 'pinned' && <CornerBadge icon={Pin} color={colors.accent} />}
-      </View>
+      {take.selection === 'pinned' && (
+        <View className="absolute left-0 top-0 rounded-br-lg bg-accent p-1 pl-[5px] pt-[5px]">
+          <Pin size={12} color={colors.onAccent} fill={colors.onAccent} />
+        </View>
+      )}
+      {isHeavilyTrimmed(take) && (
+        <View className="absolute bottom-6 right-0.5 rounded-md bg-surface/90 p-[3px]">
+          <Scissors size={11} strokeWidth={2.5} color={colors.warning} />
+        </View>
+      )}
       {!isSelected && <View className="absolute inset-0 bg-background/65" />}
     </>
   );
@@ -49,17 +55,6 @@ function StatusOverlay({
       <AppText variant="micro" style={{ color }}>
         {label}
       </AppText>
-    </View>
-  );
-}
-
-function CornerBadge({ icon: Icon, color }: { icon: LucideIcon; color: string }): ReactElement {
-  return (
-    <View
-      className="h-6 w-6 items-center justify-center rounded-full border-2 border-background"
-      style={{ backgroundColor: color }}
-    >
-      <Icon size={12} strokeWidth={2.5} color={colors.background} />
     </View>
   );
 }

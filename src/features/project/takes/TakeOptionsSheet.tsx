@@ -12,6 +12,7 @@ import { getExportedCombinations } from '@/domain/combinations';
 import type { Project, Take, TakeSelection } from '@/domain/model';
 import { getRecord } from '@/domain/records';
 import { getRangeDurationMs, getTrimRange, isHeavilyTrimmed } from '@/domain/trims';
+import { formatTakeName } from '@/features/common/formatTakeName';
 import { formatCount, formatDuration } from '@/features/common/formatting';
 import { TakeThumbnail } from '@/features/common/TakeThumbnail';
 import { useAppState } from '@/features/runtime/useAppState';
@@ -52,7 +53,7 @@ export function TakeOptionsSheet({
   const isMissing = useAppState((state) => state.missingTakeIds.includes(take.id));
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const part = getRecord(project.parts, take.partId);
-  const title = `${part.name} · Take ${take.index}`;
+  const title = formatTakeName(part, take);
 
   function openTrimEditor(): void {
     onClose();
@@ -97,10 +98,8 @@ export function TakeOptionsSheet({
             onPress={openTrimEditor}
           />
         )}
-        {(!isMissing || take.selection === 'pinned') && (
-          <PinRow take={take} part={part} onChange={changeSelection} />
-        )}
-        <SkipRow project={project} take={take} part={part} onChange={changeSelection} />
+        {(!isMissing || take.selection === 'pinned') && <PinRow take={take} onChange={changeSelection} />}
+        <SkipRow project={project} take={take} onChange={changeSelection} />
         <ListRow
           label="Delete take"
           icon={Trash}
