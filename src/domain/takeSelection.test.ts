@@ -1,5 +1,5 @@
 import { createTestProject } from '../../tests/createTestProject';
-import { canSkipTake, clearTakeSelection, setTakeSelection } from './takeSelection';
+import { canSkipTake, clearTakeSelection, pinOnlyTake, setTakeSelection } from './takeSelection';
 
 const project = createTestProject({
   takeCounts: [3, 2],
@@ -22,6 +22,16 @@ describe('take selection', () => {
       'skipped',
       'pinned',
       'pinned',
+      'skipped',
+    ]);
+  });
+
+  it('unpins the other parts but keeps skipped takes when one take is pinned alone', () => {
+    expect(getSelections(pinOnlyTake(project, 'project-1-H3'))).toEqual([
+      'included',
+      'skipped',
+      'pinned',
+      'included',
       'skipped',
     ]);
   });

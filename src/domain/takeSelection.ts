@@ -30,6 +30,12 @@ export function setTakeSelection(project: Project, takeId: string, selection: Ta
   return { ...project, takes: updateRecord(takes, takeId, { selection }) };
 }
 
+/** Pins one take and unpins those of every other part, so that it combines with all of their takes. */
+export function pinOnlyTake(project: Project, takeId: string): Project {
+  const takes = includeTakes(project.takes, (take) => take.selection === 'pinned');
+  return setTakeSelection({ ...project, takes }, takeId, 'pinned');
+}
+
 export function clearTakeSelection(project: Project): Project {
   return { ...project, takes: includeTakes(project.takes, (take) => take.selection !== 'included') };
 }

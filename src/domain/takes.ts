@@ -17,3 +17,8 @@ export function getTakeCode(part: Pick<Part, 'code'>, take: Pick<Take, 'index'>)
 export function getTakeClip(take: Take): Clip {
   return { takeId: take.id, fileUri: take.fileUri, startMs: take.trimStartMs, endMs: take.trimEndMs };
 }
+
+/** Returns `H` for `H2`. */
+export function getPartCode(takeCode: string): string {
+  return takeCode.replace(/\d+$/, '');
+}
