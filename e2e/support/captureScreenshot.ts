@@ -13,11 +13,12 @@ const MAX_CAPTURE_COUNT = 4;
 
 /** Writes screenshots/<width>x<height>/<name>.png once images have loaded and animations have ended. */
 export async function captureScreenshot(page: Page, name: string) {
-  await page.waitForFunction(
-    () =>
-      document.fonts.status === 'loaded' &&
-      [...document.images].every((image) => image.complete || image.loading === 'lazy'),
-  );
+  await page.waitForFunction(() => {
+    const images = [...document.images];
+    // A lazy image outside the viewport would never complete.
+    for (const image of images) image.loading = 'eager';
+    return document.fonts.status === 'loaded' && images.every((image) => image.complete);
+  });
 
   let image: Buffer = Buffer.alloc(0);
   for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount += 1) {
