@@ -2,6 +2,8 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import { makeMutable } from 'react-native-reanimated';
 
 import { createTestProject } from '../../tests/createTestProject';
 import { pressButton } from '../../tests/screens/pressButton';
@@ -67,4 +69,14 @@ it('closes on the hardware back button, which only Android has', async () => {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
   expect(isSheetOpen()).toBe(Platform.select({ android: false, ios: true }));
+});
+
+it('keeps its content above the keyboard', async () => {
+  jest
+    .mocked(useReanimatedKeyboardAnimation)
+    .mockReturnValue({ height: makeMutable(-300), progress: makeMutable(1) });
+
+  await openSheet();
+
+  expect(screen.getByLabelText('Glow serum launch')).toHaveAnimatedStyle({ paddingBottom: 312 });
 });

@@ -7,10 +7,9 @@ interface SpinnerProps {
   /** Omit when adjacent text already names the activity; the spinner is then hidden from screen readers. */
   label?: string;
   color?: string;
-  size?: 'small' | 'large';
 }
 
-export function Spinner({ label, color = colors.accent, size }: SpinnerProps): ReactElement {
+export function Spinner({ label, color = colors.accent }: SpinnerProps): ReactElement {
   const hasLabel = label !== undefined;
   return (
     <ActivityIndicator
@@ -19,7 +18,6 @@ export function Spinner({ label, color = colors.accent, size }: SpinnerProps): R
       role="progressbar"
       aria-label={label}
       color={color}
-      size={size}
     />
   );
 }

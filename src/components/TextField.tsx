@@ -58,6 +58,7 @@ export function TextField({
           aria-label={label}
           className="min-h-12 min-w-0 flex-1 p-0 font-inter text-foreground"
           // A line height, which the `text-*` classes set, misaligns a single-line input on iOS.
+          // The container's border shows the focus, so the input has no outline.
           style={{ fontSize: typeScale.headline.fontSize, outlineStyle: 'solid', outlineWidth: 0 }}
           maxFontSizeMultiplier={maxFontScales.default}
           keyboardAppearance="dark"
