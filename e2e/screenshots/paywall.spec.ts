@@ -1,3 +1,5 @@
+import { addHours } from 'date-fns';
+
 import { captureScreenshot } from '../support/captureScreenshot';
 import { expect, test } from '../support/fixtures';
 import { createSampleProject } from '../support/sampleProject';
@@ -54,7 +56,6 @@ for (const [storeResult, title] of [
   ['pending', 'Waiting for approval'],
   ['cancelled', 'Purchase cancelled'],
   ['refused', 'The store declined the purchase'],
-  ['success', 'You’re on Pro'],
 ] as const) {
   test(`purchase result ${storeResult}`, async ({ app, page }) => {
     await app.launch({ url, settings: { storeResult } });
@@ -65,3 +66,18 @@ for (const [storeResult, title] of [
     await captureScreenshot(page, `paywall-${storeResult}`);
   });
 }
+
+test('successful purchase', async ({ app, page }) => {
+  await page.clock.install();
+  await app.launch({ url, settings: { storeDelayMs: 0 } });
+  await expect(page.getByRole('button', { name: 'Subscribe' })).toBeEnabled();
+  // A paused clock keeps the confirmation from closing before the capture.
+  await page.clock.pauseAt(addHours(new Date(), 1));
+
+  await page.getByRole('button', { name: 'Subscribe' }).tap();
+  await page.clock.runFor(1000);
+
+  await expect(page.getByText('You’re on Pro')).toBeVisible();
+  await page.clock.runFor(1000);
+  await captureScreenshot(page, 'paywall-success');
+});

@@ -24,7 +24,7 @@ const MESSAGES_BY_CAUSE = {
     icon: CircleArrowUp,
     tone: 'info',
     title: 'Update Takemix to continue',
-    body: 'Your projects were saved by a newer version. They are untouched, and will open again once you update from the store.',
+    body: 'Your projects were saved by a newer version. They are untouched, and will open again once you update.',
   },
 } as const;
 

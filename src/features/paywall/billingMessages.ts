@@ -27,7 +27,7 @@ export const PURCHASE_MESSAGES: Record<BillingResult, BillingMessage> = {
   cancelled: { title: 'Purchase cancelled', message: 'You haven’t been charged.', tone: 'neutral' },
   pending: {
     title: 'Waiting for approval',
-    message: 'Pro starts once the store confirms your payment.',
+    message: 'Pro starts once the store confirms payment.',
     tone: 'info',
   },
   refused: {
