@@ -4,8 +4,8 @@ export interface LoudnessMeasurement {
   /** Integrated loudness as ITU-R BS.1770 defines it. */
   integratedLufs: number;
   truePeakDbtp: number;
-  /** RMS level in dBFS of each window. */
-  levelsDb: readonly number[];
+  /** RMS level in dBFS of the loudest window. */
+  maxLevelDb: number;
 }
 
 const TARGET_LOUDNESS_LUFS = -16;
@@ -16,8 +16,8 @@ const MAX_TRUE_PEAK_DBTP = -1;
 const CODEC_HEADROOM_DB = 1;
 
 /** Returns the fixed gain that moves a take toward the target loudness as far as its peak allows. */
-export function getLoudnessGainDb({ integratedLufs, truePeakDbtp, levelsDb }: LoudnessMeasurement): number {
-  const isSilent = integratedLufs <= ABSOLUTE_GATE_LUFS || !levelsDb.some(isAudible);
+export function getLoudnessGainDb({ integratedLufs, truePeakDbtp, maxLevelDb }: LoudnessMeasurement): number {
+  const isSilent = integratedLufs <= ABSOLUTE_GATE_LUFS || !isAudible(maxLevelDb);
   const targetGainDb = isSilent ? 0 : TARGET_LOUDNESS_LUFS - integratedLufs;
   const maxGainDb = MAX_TRUE_PEAK_DBTP - CODEC_HEADROOM_DB - truePeakDbtp;
   return Math.min(targetGainDb, maxGainDb);

@@ -2,11 +2,7 @@ import type { LoudnessMeasurement } from '@/domain/loudness';
 import type { SandboxPath } from '@/domain/sandboxPaths';
 import { LEVEL_WINDOW_MS } from '@/domain/silence';
 
-import {
-  buildSegmentLevelArguments,
-  buildSegmentLoudnessArguments,
-  buildSourceLevelArguments,
-} from './arguments/audioArguments';
+import { buildSegmentLoudnessArguments, buildSourceLevelArguments } from './arguments/audioArguments';
 import type { MediaContext } from './execution/mediaContext';
 import { runInWorkDirectory } from './execution/workDirectory';
 import type { Source } from './source/source';
@@ -36,11 +32,21 @@ function parseValues(report: string, pattern: RegExp): number[] {
   return Array.from(report.matchAll(pattern), (match) => Number(match[1]));
 }
 
-/** Rounds down to 0.1 dB, which keeps stored levels short and each on its side of the silence threshold. */
-function parseLevels(report: string): number[] {
+/** Runs a command that reports RMS levels, and returns them in dBFS. */
+export async function measureLevels(
+  context: MediaContext,
+  buildArguments: (reportPath: string) => string[],
+  signal: AbortSignal,
+): Promise<number[]> {
+  const report = await runMeasurement(context, buildArguments, signal);
+  // Rounding down to 0.1 dB keeps stored levels short, and each on its side of the silence threshold.
   return parseValues(report, LEVEL_PATTERN).map((levelDb) =>
     Number.isFinite(levelDb) ? Math.max(MIN_LEVEL_DB, Math.floor(levelDb * 10) / 10) : MIN_LEVEL_DB,
   );
+}
+
+export function getMaxLevelDb(levelsDb: readonly number[]): number {
+  return levelsDb.reduce((maxLevelDb, levelDb) => Math.max(maxLevelDb, levelDb), MIN_LEVEL_DB);
 }
 
 /** Returns the RMS level in dBFS of every window of the take, or no levels when it has no audio. */
@@ -51,12 +57,11 @@ export async function measureSourceLevels(
 ): Promise<number[]> {
   const { audio, durationMs } = source;
   if (!audio) return [];
-  const report = await runMeasurement(
+  const levelsDb = await measureLevels(
     context,
     (reportPath) => buildSourceLevelArguments(source, audio, reportPath),
     signal,
   );
-  const levelsDb = parseLevels(report);
   const windowCount = Math.ceil(durationMs / LEVEL_WINDOW_MS);
   return Array.from({ length: windowCount }, (_, index) => levelsDb[index] ?? MIN_LEVEL_DB);
 }
@@ -65,23 +70,17 @@ export async function measureSegmentLoudness(
   context: MediaContext,
   segmentPath: SandboxPath,
   signal: AbortSignal,
-): Promise<LoudnessMeasurement> {
+): Promise<Omit<LoudnessMeasurement, 'maxLevelDb'>> {
   const absolutePath = context.fileStorage.getAbsolutePath(segmentPath);
-  const levelReport = await runMeasurement(
-    context,
-    (reportPath) => buildSegmentLevelArguments(absolutePath, reportPath),
-    signal,
-  );
-  const loudnessReport = await runMeasurement(
+  const report = await runMeasurement(
     context,
     (reportPath) => buildSegmentLoudnessArguments(absolutePath, reportPath),
     signal,
   );
   // Both values are cumulative, so the last report of the two channels covers the whole segment.
-  const truePeak = Math.max(0, ...parseValues(loudnessReport, TRUE_PEAK_PATTERN).slice(-2));
+  const truePeak = Math.max(0, ...parseValues(report, TRUE_PEAK_PATTERN).slice(-2));
   return {
-    levelsDb: parseLevels(levelReport),
-    integratedLufs: parseValues(loudnessReport, INTEGRATED_LOUDNESS_PATTERN).at(-1) ?? -Infinity,
+    integratedLufs: parseValues(report, INTEGRATED_LOUDNESS_PATTERN).at(-1) ?? -Infinity,
     truePeakDbtp: 20 * Math.log10(truePeak + PEAK_ROUNDING_ERROR),
   };
 }

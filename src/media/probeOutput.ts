@@ -46,6 +46,7 @@ const packetSchema = z.object({
   pts_time: numberSchema,
   dts_time: numberSchema,
   duration_time: numberSchema,
+  data: textSchema,
 });
 
 const probeOutputSchema = z.object({

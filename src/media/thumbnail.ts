@@ -6,7 +6,6 @@ import { writeColorTable } from './colorTable';
 import type { MediaContext } from './execution/mediaContext';
 import { moveOutOfWorkDirectory, runInWorkDirectory } from './execution/workDirectory';
 import type { Source } from './source/source';
-import { isEmptyFile } from './source/sourceHeader';
 
 export function writeThumbnail(
   context: MediaContext,
@@ -22,7 +21,8 @@ export function writeThumbnail(
     await context.runFfmpeg(buildThumbnailArguments(position, fileStorage.getAbsolutePath(outputPath)), {
       signal,
     });
-    if (await isEmptyFile(fileStorage, outputPath)) {
+    const files = await fileStorage.listFiles(workDirectory);
+    if (files.some(({ path, sizeBytes }) => path === outputPath && sizeBytes === 0)) {
       throw new MediaError('unreadable', `source has no decodable frame at timeMs ${timeMs}`);
     }
     return moveOutOfWorkDirectory(context, outputPath);

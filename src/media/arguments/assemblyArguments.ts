@@ -15,6 +15,9 @@ interface AssemblyPaths {
   outputPath: string;
 }
 
+/** The quantizer of the `fast` AAC coder saturates on a tone above this RMS level in dBFS, and distorts it. */
+const MAX_FAST_CODER_LEVEL_DB = -10;
+
 const SAMPLE_ENTRY_ARGUMENTS: Record<Codec, string[]> = {
   H264: ['-tag:v', 'avc1'],
   // Photos refuses FFmpeg's default `hev1`. `hvc1` forbids parameter sets (NAL types 32 to 34) in samples.
@@ -35,14 +38,22 @@ export function buildConcatInput(listPath: string): string[] {
   return ['-f', 'concat', '-safe', '0', '-auto_convert', '0', '-i', listPath];
 }
 
+/** `maxLevelDb` is the RMS level of the loudest window of the audio. */
+export function buildAacArguments(maxLevelDb: number): string[] {
+  // Without `-q:a`, the `fast` coder encodes each frame of a clean recording up to six times to use up the
+  // bitrate. At 1.5 it still reaches `AUDIO_BITRATE` on dense sound.
+  const coderArguments = maxLevelDb > MAX_FAST_CODER_LEVEL_DB ? ['twoloop'] : ['fast', '-q:a', '1.5'];
+  return ['-c:a', 'aac', '-b:a', `${AUDIO_BITRATE}`, '-aac_coder', ...coderArguments];
+}
+
 /** Copies the video packets and encodes the audio once, because copied AAC segments click and drift. */
-export function buildAssemblyArguments(paths: AssemblyPaths, codec: Codec): string[] {
+export function buildAssemblyArguments(paths: AssemblyPaths, codec: Codec, maxLevelDb: number): string[] {
   return [
     buildConcatInput(paths.videoListPath),
     buildConcatInput(paths.audioListPath),
     ['-map', '0:v', '-c:v', 'copy', ...SAMPLE_ENTRY_ARGUMENTS[codec]],
     COLOR_TAG_ARGUMENTS,
-    ['-map', '1:a', '-c:a', 'aac', '-aac_coder', 'fast', '-b:a', `${AUDIO_BITRATE}`],
+    ['-map', '1:a', ...buildAacArguments(maxLevelDb)],
     ['-map_metadata', '-1'],
     ['-movflags', '+faststart'],
     ['-f', 'mp4', paths.outputPath],

@@ -37,22 +37,33 @@ function buildStereoFilters({ channelCount }: SourceAudio): string[] {
 }
 
 /** The log level is global in the phone library, so measurements go to a file instead of the log. */
-function buildMeasurementOutput(filters: readonly string[], reportPath: string): string[] {
-  const printFilter = `ametadata=mode=print:file=${escapeFilterValue(reportPath)}`;
-  return ['-af', [...filters, printFilter].join(','), '-f', 'null', '-'];
+function buildReportFilter(reportPath: string): string {
+  return `ametadata=mode=print:file=${escapeFilterValue(reportPath)}`;
 }
 
-/** Writes stereo PCM that lasts exactly as long as the video segment of the same range. */
+function buildMeasurementOutput(filters: readonly string[], reportPath: string): string[] {
+  return ['-af', [...filters, buildReportFilter(reportPath)].join(','), '-f', 'null', '-'];
+}
+
+/** Writes stereo PCM that lasts exactly as long as the video segment of the same range, and reports its levels. */
 export function buildAudioSegmentArguments(
   source: Source,
   trimRange: TrimRange,
   fps: FrameRate,
-  outputPath: string,
+  { outputPath, reportPath }: { outputPath: string; reportPath: string },
 ): string[] {
   const sampleCount = getSampleCount(trimRange, fps);
-  const lengthFilter = `atrim=end_sample=${sampleCount}`;
+  const outputFilters = [
+    `atrim=end_sample=${sampleCount}`,
+    `afade=type=in:nb_samples=${FADE_SAMPLE_COUNT}`,
+    `afade=type=out:nb_samples=${FADE_SAMPLE_COUNT}:start_sample=${sampleCount - FADE_SAMPLE_COUNT}`,
+    ...LEVEL_FILTERS,
+    buildReportFilter(reportPath),
+  ];
   if (!source.audio) {
-    const silenceGraph = `anullsrc=sample_rate=${AUDIO_SAMPLE_RATE}:channel_layout=stereo,${lengthFilter}`;
+    const silenceGraph = [`anullsrc=sample_rate=${AUDIO_SAMPLE_RATE}`, STEREO_FILTER, ...outputFilters].join(
+      ',',
+    );
     return ['-filter_complex', silenceGraph, ...PCM_OUTPUT_ARGUMENTS, outputPath];
   }
 
@@ -61,9 +72,7 @@ export function buildAudioSegmentArguments(
     ...buildStereoFilters(source.audio),
     'apad',
     'asetpts=N/SR/TB',
-    lengthFilter,
-    `afade=type=in:nb_samples=${FADE_SAMPLE_COUNT}`,
-    `afade=type=out:nb_samples=${FADE_SAMPLE_COUNT}:start_sample=${sampleCount - FADE_SAMPLE_COUNT}`,
+    ...outputFilters,
   ];
   return [
     buildSeekedInput(source, trimRange.startMs),
@@ -92,10 +101,6 @@ export function buildSourceLevelArguments(source: Source, audio: SourceAudio, re
     ['-map', `0:${audio.index}`],
     buildMeasurementOutput([...buildTimelineFilters(source, 0), ...LEVEL_FILTERS], reportPath),
   ].flat();
-}
-
-export function buildSegmentLevelArguments(segmentPath: string, reportPath: string): string[] {
-  return ['-f', 'wav', '-i', segmentPath, ...buildMeasurementOutput(LEVEL_FILTERS, reportPath)];
 }
 
 export function buildSegmentLoudnessArguments(segmentPath: string, reportPath: string): string[] {

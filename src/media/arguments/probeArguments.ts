@@ -20,6 +20,15 @@ export function buildSourceProbeArguments(absolutePath: string, options: readonl
   return [...options, '-show_entries', SOURCE_ENTRIES, '-of', 'json', ...buildSourceInput(absolutePath)];
 }
 
+/** Prints the first bytes of any file as the hex dump of one packet. */
+export function buildSignatureProbeArguments(absolutePath: string): string[] {
+  return [
+    ['-read_intervals', '%+#1', '-show_data', '-show_entries', 'packet=stream_index,data'],
+    ['-of', 'json'],
+    ['-f', 'data', '-raw_packet_size', '8', '-i', absolutePath],
+  ].flat();
+}
+
 /** Decodes the first packet of a video stream. An edit list could hide its frame. */
 export function buildFirstFrameProbeArguments(
   absolutePath: string,

@@ -70,22 +70,23 @@ export function buildTrialFrameArguments({ resolution, fps }: Encoding): string[
   return ['-filter_complex', `testsrc2=size=${width}x${height}:rate=${fps},${COLOR_TAG_FILTER}`];
 }
 
-/** The output is MPEG-TS, because MediaCodec provides no codec header before the MP4 muxer needs it. */
-export function buildEncoderArguments(encoding: Encoding, frameCount: number, outputPath: string): string[] {
+export function buildEncoderArguments(encoding: Encoding): string[] {
   const { encoder, fps } = encoding;
   return [
-    // A frame size change restarts the filters at timestamp 0; `cfr` drops the frames that they repeat.
+    // `cfr` fills the time before a late first frame, and the frames that a restart of the filters loses.
     ['-fps_mode', 'cfr', '-r', `${fps}`],
-    ['-frames:v', `${frameCount}`],
     ['-c:v', encoder.name, ...encoder.options],
     ['-pix_fmt', encoder.pixelFormat],
     ['-b:v', `${getVideoBitrate(encoding)}`],
     ['-g', `${GOP_SECONDS * fps}`],
     ['-bf', '0'],
     COLOR_TAG_ARGUMENTS,
-    ['-map_metadata', '-1'],
-    ['-f', 'mpegts', outputPath],
   ].flat();
+}
+
+/** Encoders write MPEG-TS, because MediaCodec provides no codec header before the MP4 muxer needs it. */
+export function buildTransportStreamOutput(frameCount: number, outputPath: string): string[] {
+  return ['-frames:v', `${frameCount}`, '-map_metadata', '-1', '-f', 'mpegts', outputPath];
 }
 
 /** Copies an MPEG-TS stream into MP4. The codec headers also stay in the keyframes. */

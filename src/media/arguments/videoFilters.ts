@@ -27,7 +27,8 @@ export function buildFrameSelectionFilters(source: Source, startMs: number, fps:
     // Padding precedes the cut at timestamp 0, because `startMs` can lie after the last frame.
     `fps=${fps}:eof_action=pass`,
     'tpad=stop=-1:stop_mode=clone',
-    `fps=${fps}:start_time=0`,
+    // Unlike the `start_time` of `fps`, this adds no frames when a change of frame size restarts the filters.
+    'trim=start_pts=0',
   ];
 }
 

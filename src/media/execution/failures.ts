@@ -10,9 +10,9 @@ const MAX_LOG_LENGTH = 2000;
 const MIN_FREE_BYTES = 10_000_000;
 const NO_SPACE_PATTERN = /No space left on device|quota exceeded/i;
 
-/** A file that existed a moment ago is gone. Like every storage error, it causes a retry. */
-export class MissingFileError extends Error {
-  override readonly name = 'MissingFileError';
+/** A cached or temporary file is gone or damaged. Like every storage error, it causes a retry. */
+export class CacheError extends Error {
+  override readonly name = 'CacheError';
 }
 
 /** Returns whether FFmpeg or a verification failed, for a reason other than storage or cancellation. */
@@ -26,7 +26,7 @@ export function assertSuccess(program: string, { exitCode, log }: FfmpegResult):
   if (NO_SPACE_PATTERN.test(log)) throw new MediaError('no-space', message);
   if (exitCode === 0) return;
   throw log.includes('No such file or directory')
-    ? new MissingFileError(message)
+    ? new CacheError(message)
     : new MediaError('failed', message);
 }
 

@@ -6,7 +6,7 @@ import type { SandboxPath } from '@/domain/sandboxPaths';
 import { buildAssemblyArguments, buildConcatInput, buildConcatList } from '../arguments/assemblyArguments';
 import { buildOutputProbeArguments } from '../arguments/probeArguments';
 import type { Encoding } from '../arguments/videoArguments';
-import { isProcessingFailure, MissingFileError } from '../execution/failures';
+import { CacheError, isProcessingFailure } from '../execution/failures';
 import { moveOutOfWorkDirectory, runInWorkDirectory } from '../execution/workDirectory';
 import type { RenderContext } from './renderContext';
 import type { RenderProgress } from './renderProgress';
@@ -58,18 +58,17 @@ async function getCopyableSegments(
 
 async function writeOutput(
   context: RenderContext,
-  request: AssemblyRequest,
+  { videoSegments, audioSegments, encoding, progress, signal }: AssemblyRequest,
   workDirectory: SandboxPath,
 ): Promise<SandboxPath> {
-  const { audioSegments, encoding, progress, signal } = request;
-  const videoSegments = await getCopyableSegments(context, request, workDirectory);
   const path: SandboxPath = `${workDirectory}/video.mp4`;
   const paths = {
     videoListPath: await writeConcatList(context, `${workDirectory}/video.txt`, videoSegments, encoding.fps),
     audioListPath: await writeConcatList(context, `${workDirectory}/audio.txt`, audioSegments, encoding.fps),
     outputPath: context.fileStorage.getAbsolutePath(path),
   };
-  await context.runFfmpeg(buildAssemblyArguments(paths, encoding.codec), {
+  const maxLevelDb = Math.max(...audioSegments.map((segment) => segment.maxLevelDb ?? 0));
+  await context.runFfmpeg(buildAssemblyArguments(paths, encoding.codec, maxLevelDb), {
     signal,
     onProgress: progress.reportAssembly,
   });
@@ -79,20 +78,35 @@ async function writeOutput(
   return moveOutOfWorkDirectory(context, path);
 }
 
-/** Joins segments into a verified MP4 file in the temporary directory. */
-export async function assembleVideo(context: RenderContext, request: AssemblyRequest): Promise<SandboxPath> {
-  try {
-    return await runInWorkDirectory(context, (workDirectory) => writeOutput(context, request, workDirectory));
-  } catch (error) {
-    if (!isProcessingFailure(error, request.signal)) throw error;
-    const segments = [...request.videoSegments, ...request.audioSegments];
-    for (const { path } of segments) {
-      if (!(await context.segmentCache.hasSegment(path))) {
-        throw new MissingFileError(`segment ${path} was deleted during assembly`, { cause: error });
-      }
-    }
-    // A damaged segment would otherwise fail every retry.
-    await Promise.all(segments.map(({ path }) => context.segmentCache.deleteSegment(path)));
-    throw error;
+async function throwIfSegmentIsMissing(
+  { segmentCache }: RenderContext,
+  segments: readonly Segment[],
+  cause: unknown,
+): Promise<void> {
+  for (const { path } of segments) {
+    if (!(await segmentCache.hasSegment(path)))
+      throw new CacheError(`segment ${path} was deleted during assembly`, { cause });
   }
+}
+
+/** Joins segments into a verified MP4 file in the temporary directory. */
+export function assembleVideo(context: RenderContext, request: AssemblyRequest): Promise<SandboxPath> {
+  const segments = [...request.videoSegments, ...request.audioSegments];
+  return runInWorkDirectory(context, async (workDirectory) => {
+    const videoSegments = await getCopyableSegments(context, request, workDirectory).catch(
+      async (error: unknown) => {
+        await throwIfSegmentIsMissing(context, segments, error);
+        throw error;
+      },
+    );
+    try {
+      return await writeOutput(context, { ...request, videoSegments }, workDirectory);
+    } catch (error) {
+      if (!isProcessingFailure(error, request.signal)) throw error;
+      await throwIfSegmentIsMissing(context, segments, error);
+      // The segments were verified when they were written, so one of them has been damaged since.
+      await Promise.all(segments.map(({ path }) => context.segmentCache.deleteSegment(path)));
+      throw new CacheError(`the cached segments are unusable: ${error.message}`, { cause: error });
+    }
+  });
 }

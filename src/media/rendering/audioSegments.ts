@@ -5,7 +5,7 @@ import type { SandboxPath } from '@/domain/sandboxPaths';
 
 import { buildAudioSegmentArguments, buildGainArguments } from '../arguments/audioArguments';
 import { getFrameCount } from '../arguments/timing';
-import { measureSegmentLoudness } from '../audioMeasurement';
+import { getMaxLevelDb, measureLevels, measureSegmentLoudness } from '../audioMeasurement';
 import type { RenderContext } from './renderContext';
 import { getSegmentPath, type CreateSegment, type Segment } from './segmentCache';
 
@@ -19,8 +19,12 @@ function getOriginalSegment(
     const path: SandboxPath = `${workDirectory}/original.wav`;
     const source = await context.sourceCatalog.getSource(context, clip.fileUri, options.signal);
     const outputPath = context.fileStorage.getAbsolutePath(path);
-    await context.runFfmpeg(buildAudioSegmentArguments(source, clip, fps, outputPath), options);
-    return { path, frameCount: getFrameCount(clip, fps) };
+    const levelsDb = await measureLevels(
+      context,
+      (reportPath) => buildAudioSegmentArguments(source, clip, fps, { outputPath, reportPath }),
+      options.signal,
+    );
+    return { path, frameCount: getFrameCount(clip, fps), maxLevelDb: getMaxLevelDb(levelsDb) };
   };
   return context.segmentCache.getSegment(getSegmentPath(clip, `${fps}_original.wav`), createSegment, {
     signal,
@@ -35,12 +39,17 @@ function getLoudnessMatchedSegment(
 ): Promise<Segment> {
   const createSegment: CreateSegment = async (workDirectory, options) => {
     const path: SandboxPath = `${workDirectory}/matched.wav`;
-    const original = await getOriginalSegment(context, clip, fps, options.signal);
-    const gainDb = getLoudnessGainDb(await measureSegmentLoudness(context, original.path, options.signal));
-    const inputPath = context.fileStorage.getAbsolutePath(original.path);
+    const {
+      path: originalPath,
+      frameCount,
+      maxLevelDb = 0,
+    } = await getOriginalSegment(context, clip, fps, options.signal);
+    const loudness = await measureSegmentLoudness(context, originalPath, options.signal);
+    const gainDb = getLoudnessGainDb({ ...loudness, maxLevelDb });
+    const inputPath = context.fileStorage.getAbsolutePath(originalPath);
     const outputPath = context.fileStorage.getAbsolutePath(path);
     await context.runFfmpeg(buildGainArguments(inputPath, gainDb, outputPath), options);
-    return { ...original, path };
+    return { path, frameCount, maxLevelDb: maxLevelDb + gainDb };
   };
   return context.segmentCache.getSegment(getSegmentPath(clip, `${fps}_matched.wav`), createSegment, {
     signal,

@@ -16,6 +16,8 @@ const sidecarSchema = z.object({
   frameCount: z.int(),
   /** The hash of a video segment's codec header. */
   headerHash: z.string().optional(),
+  /** The RMS level in dBFS of an audio segment's loudest window. */
+  maxLevelDb: z.number().optional(),
 });
 
 export type Segment = z.infer<typeof sidecarSchema> & { path: SandboxPath };

@@ -2,7 +2,12 @@ import type { SandboxPath } from '@/domain/sandboxPaths';
 import { MediaError } from '@/services/mediaProcessor';
 
 import { buildOutputProbeArguments } from '../arguments/probeArguments';
-import { buildEncoderArguments, buildRemuxArguments, type Encoding } from '../arguments/videoArguments';
+import {
+  buildEncoderArguments,
+  buildRemuxArguments,
+  buildTransportStreamOutput,
+  type Encoding,
+} from '../arguments/videoArguments';
 import type { EncoderRunOptions, MediaContext } from '../execution/mediaContext';
 import type { Segment } from './segmentCache';
 import { verifyVideoStream } from './verification';
@@ -26,8 +31,11 @@ export async function encodeVideo(
   const mp4Path = context.fileStorage.getAbsolutePath(path);
   const transportStreamPath = context.fileStorage.getAbsolutePath(`${workDirectory}/encoded.ts`);
 
-  const encoderArguments = buildEncoderArguments(encoding, frameCount, transportStreamPath);
-  await context.runEncoder([...frameArguments, ...encoderArguments], options);
+  const outputArguments = buildTransportStreamOutput(frameCount, transportStreamPath);
+  await context.runEncoder(
+    [...frameArguments, ...buildEncoderArguments(encoding), ...outputArguments],
+    options,
+  );
   await context.runFfmpeg(buildRemuxArguments(transportStreamPath, encoding.fps, mp4Path), { signal });
 
   const { streams } = await context.runFfprobe(buildOutputProbeArguments(mp4Path), signal);

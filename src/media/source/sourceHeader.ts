@@ -1,20 +1,27 @@
-import { getParentDirectory, type SandboxPath } from '@/domain/sandboxPaths';
-import type { FileStorage } from '@/services/fileStorage';
-import { MediaError } from '@/services/mediaProcessor';
+import type { SandboxPath } from '@/domain/sandboxPaths';
+import { MediaError, type MediaErrorCode } from '@/services/mediaProcessor';
 
-import { buildSourceProbeArguments } from '../arguments/probeArguments';
+import { buildSignatureProbeArguments, buildSourceProbeArguments } from '../arguments/probeArguments';
 import { isProcessingFailure } from '../execution/failures';
 import type { MediaContext } from '../execution/mediaContext';
 import type { ProbeOutput } from '../probeOutput';
 import { selectVideoStream } from './sourceStreams';
 import { hasSampleTable } from './sourceTimeline';
 
-const TRUNCATED_HEADER_PATTERN = /moov atom not found|error reading header|End of file|ended prematurely/;
+/** Matches the hex dump of a file that starts as MP4, QuickTime or Matroska. */
+const CONTAINER_SIGNATURE_PATTERN = /ftyp|wide|mdat|1a45 dfa3/;
 const TRUNCATED_DATA_PATTERN = /partial file|ended prematurely/;
 
-export async function isEmptyFile(fileStorage: FileStorage, path: SandboxPath): Promise<boolean> {
-  const files = await fileStorage.listFiles(getParentDirectory(path));
-  return files.some((file) => file.path === path && file.sizeBytes === 0);
+/** FFmpeg falls back to the file extension, so its log is the same for a truncated MP4 and for any text. */
+async function diagnoseOpenFailure(
+  context: MediaContext,
+  absolutePath: string,
+  signal: AbortSignal,
+): Promise<MediaErrorCode> {
+  const { packets } = await context.runFfprobe(buildSignatureProbeArguments(absolutePath), signal);
+  const hexDump = packets[0]?.data;
+  if (!hexDump) return 'empty';
+  return CONTAINER_SIGNATURE_PATTERN.test(hexDump) ? 'truncated' : 'unreadable';
 }
 
 /** Reads the container header with the ffprobe `options`, or throws why the file cannot be opened. */
@@ -29,10 +36,8 @@ export async function readHeader(
     return await context.runFfprobe(buildSourceProbeArguments(absolutePath, options), signal);
   } catch (error) {
     if (!isProcessingFailure(error, signal)) throw error;
-    if (await isEmptyFile(context.fileStorage, path))
-      throw new MediaError('empty', `source ${path} has 0 bytes`);
-    const code = TRUNCATED_HEADER_PATTERN.test(error.message) ? 'truncated' : 'unreadable';
-    throw new MediaError(code, `ffprobe cannot open source ${path}`, { cause: error });
+    const code = await diagnoseOpenFailure(context, absolutePath, signal);
+    throw new MediaError(code, `source ${path} is ${code}`, { cause: error });
   }
 }
 
