@@ -44,15 +44,13 @@ test.describe('candidate player', () => {
 
   test('holds the next take on its in point in the second player', async ({ page }) => {
     const readVideos = () =>
-      page
-        .locator('video')
-        .evaluateAll((videos: HTMLVideoElement[]) =>
-          videos.map((video) => ({
-            uri: video.currentSrc,
-            timeSeconds: video.currentTime,
-            isSeeking: video.seeking,
-          })),
-        );
+      page.locator('video').evaluateAll((videos: HTMLVideoElement[]) =>
+        videos.map((video) => ({
+          uri: video.currentSrc,
+          timeSeconds: video.currentTime,
+          isSeeking: video.seeking,
+        })),
+      );
 
     await expect
       .poll(readVideos, { intervals: [100] })
@@ -73,7 +71,10 @@ test('the export player follows a drag along its seek bar', async ({ app, page, 
   await app.launch({ url: getExportUrl('H1-D1-C1'), projects: [project] });
 
   await touch.startTouch(page.getByRole('slider', { name: 'Playhead' }));
-  await touch.moveTouch({ x: 150 }, 4);
+  await touch.moveTouch({ x: 46 }, 4);
 
-  await expect.poll(() => readVisibleVideo(page)).toMatchObject({ timeSeconds: 4.5, isPaused: true });
+  // The track is 230 pixels wide, so the finger is at 70% of 4.5 s.
+  await expect
+    .poll(() => readVisibleVideo(page))
+    .toMatchObject({ timeSeconds: expect.closeTo(3.15, 1), isPaused: true });
 });

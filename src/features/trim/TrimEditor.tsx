@@ -1,12 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import type { Project, Take } from '@/domain/model';
 import { getRecord } from '@/domain/records';
 import { getTakeClip } from '@/domain/takes';
 import { formatTakeName } from '@/features/common/formatTakeName';
-import { navigateBack } from '@/features/navigation/navigateBack';
 import { ClipView } from '@/features/playback/ClipView';
 import { PagerButtons } from '@/features/playback/PagerButtons';
 import { SourceStatusOverlay } from '@/features/playback/SourceStatusOverlay';
@@ -16,6 +13,7 @@ import { VideoPager } from '@/features/playback/VideoPager';
 import { DeleteTakeDialog } from '@/features/project/takes/DeleteTakeDialog';
 import { TakeOptionsSheet } from '@/features/project/takes/TakeOptionsSheet';
 
+import { MissingTakeControls } from './MissingTakeControls';
 import { TrimControls } from './TrimControls';
 import { TrimHeader } from './TrimHeader';
 import { TrimLayout } from './TrimLayout';
@@ -73,15 +71,7 @@ export function TrimEditor({ project, partTakes, take, selection }: TrimEditorPr
         }
         controls={
           status === 'missing' ? (
-            <View className="flex-row gap-2 pt-3">
-              <Button
-                label="Delete this take"
-                variant="secondary"
-                onPress={() => openOverlay('deletion')}
-                className="shrink grow"
-              />
-              <Button label="Done" onPress={navigateBack} className="grow" />
-            </View>
+            <MissingTakeControls onDelete={() => openOverlay('deletion')} />
           ) : (
             <TrimControls part={part} take={take} playback={playback} />
           )
