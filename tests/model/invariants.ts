@@ -11,9 +11,7 @@ import type { SimulatedDevice } from './SimulatedDevice';
 export async function assertInvariants(device: SimulatedDevice) {
   assertConfirmedRecordsExist(device);
   assertPhotoLibraryMatchesHistory(device);
-  for (const [code, takeIds] of device.oracle.takeIdsByCode) {
-    assert(takeIds.size <= 1, `Take code names two takes: ${code}`);
-  }
+  assertStableTakeCodes(device);
   for (const project of device.getProjects()) {
     assertUnique('Part code', project.parts, ({ code }) => code);
     assertUnique(
@@ -91,6 +89,14 @@ function assertPhotoLibraryMatchesHistory(device: SimulatedDevice) {
       `Video in the photo library has no export record: ${key}`,
     );
   }
+}
+
+function assertStableTakeCodes({ oracle: { takeIdsByCode } }: SimulatedDevice) {
+  for (const [code, takeIds] of takeIdsByCode) {
+    assert(takeIds.size <= 1, `Take code names two takes: ${code}`);
+  }
+  const namedTakeIds = [...takeIdsByCode.values()].flatMap((takeIds) => [...takeIds]);
+  assert(new Set(namedTakeIds).size === namedTakeIds.length, 'The code of a take has changed');
 }
 
 function assertFreeExportCount({ oracle }: SimulatedDevice, project: Project) {

@@ -19,7 +19,6 @@ const ACTION_WEIGHTS_BY_FOCUS = {
     clearFaults: 4,
     endSubscription: 3,
     enterBackground: 3,
-    changePermission: 2,
   },
   editingParts: {
     addTakes: 14,
@@ -39,7 +38,8 @@ const ACTION_WEIGHTS_BY_FOCUS = {
     deleteProject: 6,
     purgeCache: 8,
     saveFromHistory: 8,
-    changePermission: 4,
+    denyPermission: 2,
+    grantPermission: 2,
     injectFault: 10,
     stallStorage: 3,
     clearFaults: 3,

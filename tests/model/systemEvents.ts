@@ -11,7 +11,6 @@ const FAULTS: Fault[] = [
   { failingCalls: /moveFile|delete/, failureProbability: 0.4 },
   { stalledCalls: /saveVideo/ },
   { stalledCalls: /render|thumbnail/ },
-  { stalledCalls: /deleteFile/ },
   { stalledCalls: /moveFile/ },
 ];
 
@@ -30,6 +29,9 @@ export const SYSTEM_EVENTS = {
   stallStorage({ device }) {
     device.scheduler.fault = { stalledCalls: /setItem/ };
   },
+  stallFileDeletion({ device }) {
+    device.scheduler.fault = { stalledCalls: /deleteFile/ };
+  },
   fillDisk({ device }) {
     device.scheduler.fault = { failingCalls: /setItem|saveVideo/ };
     device.services.fileStorage.setFreeBytes(0);
@@ -46,8 +48,8 @@ export const SYSTEM_EVENTS = {
     // The app asks the store on its next return to the foreground.
     device.appLifecycle.setState('background');
   },
-  changePermission: ({ device, pickElement }) =>
-    device.services.photoLibrary.setPermission(pickElement(['granted', 'denied'])),
+  denyPermission: ({ device }) => device.services.photoLibrary.setPermission('denied'),
+  grantPermission: ({ device }) => device.services.photoLibrary.setPermission('granted'),
   purgeCache: ({ device }) => device.services.fileStorage.purgeCache(),
   deleteTakeFile({ device, take }) {
     if (take) {
