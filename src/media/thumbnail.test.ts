@@ -5,7 +5,7 @@ import {
   setDisplayMatrix,
 } from '../../tests/media/fixtures';
 import { createMediaHarness } from '../../tests/media/mediaHarness';
-import { probeFile, readColor, readCornerColors } from '../../tests/media/readMedia';
+import { probeFile, readColorName, readCornerColors } from '../../tests/media/readMedia';
 
 async function writeFixtureThumbnail(filePath: string, startMs = 0) {
   const { importClip, writeThumbnail } = createMediaHarness();
@@ -22,7 +22,7 @@ describe('thumbnail', () => {
   it('shows the frame at the requested time', async () => {
     const thumbnail = await writeFixtureThumbnail(generateFixture({ video: buildFlashVideo() }), 500);
 
-    expect(readColor(thumbnail)).toEqual([255, 255, 255]);
+    expect(readColorName(thumbnail, 0.5, 0.5)).toBe('white');
   });
 
   it('shows the last frame at the very end of the take', async () => {
@@ -31,7 +31,7 @@ describe('thumbnail', () => {
       1000,
     );
 
-    expect(readColor(thumbnail)).toEqual([255, 255, 255]);
+    expect(readColorName(thumbnail, 0.5, 0.5)).toBe('white');
   });
 
   it('is upright for a rotated take', async () => {

@@ -32,8 +32,8 @@ function buildStereoFilters({ channelCount }: SourceAudio): string[] {
   // FFmpeg's own upmix lowers mono by 3 dB.
   if (channelCount === 1) return ['pan=stereo|c0=c0|c1=c0'];
   if (channelCount === 2) return [STEREO_FILTER];
-  // A float downmix keeps the level of each channel, so their sum can exceed full scale.
-  return [STEREO_FILTER, 'alimiter=level=0:latency=1'];
+  // A float downmix keeps the level of each channel, so their sum is limited to -1 dBFS.
+  return [STEREO_FILTER, 'alimiter=limit=0.89:level=0:latency=1'];
 }
 
 /** The log level is global in the phone library, so measurements go to a file instead of the log. */
