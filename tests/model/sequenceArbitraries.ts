@@ -1,5 +1,5 @@
 import { mapValues } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ACTIONS } from './runSequence';
 
