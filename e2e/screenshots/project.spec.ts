@@ -69,6 +69,7 @@ test('running export', async ({ app, page }) => {
 });
 
 test('twelve full parts', async ({ app, page }) => {
+  test.slow(true, 'Writes and checks the files of 1,200 takes');
   const project = createSampleProject({
     name: 'Autumn campaign for the whole skincare range, second edition',
     takeCounts: Array(12).fill(100),

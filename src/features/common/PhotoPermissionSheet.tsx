@@ -8,6 +8,8 @@ import { Sheet } from '@/components/Sheet';
 import { useOpenSystemSettings } from './useOpenSystemSettings';
 
 const TITLE = 'Photo access is off';
+const BODY =
+  'Takemix uses your photo library to add takes and save finished videos.\nNothing leaves your phone.';
 
 interface PhotoPermissionSheetProps {
   /** Adds a button that opens the picker, which works without the permission. */
@@ -37,11 +39,7 @@ export function PhotoPermissionSheet({ onChooseVideos, onClose }: PhotoPermissio
   );
   return (
     <Sheet title={TITLE} header={null} footer={footer} onClose={onClose}>
-      <Message
-        icon={Images}
-        title={TITLE}
-        body="Takemix uses your photo library to add takes and save finished videos. Nothing leaves your phone."
-      />
+      <Message icon={Images} title={TITLE} body={BODY} />
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { router, useFocusEffect } from 'expo-router';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Settings from 'lucide-react-native/icons/settings';
-import { useCallback, useMemo, useRef, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
@@ -23,17 +23,10 @@ import { SummaryCard } from './summary/SummaryCard';
 export function ProjectScreen({ project }: { project: Project }): ReactElement {
   const runtime = useRuntime();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const hasUnseenPart = useRef(false);
   const counts = useMemo(() => getCombinationCounts(project), [project]);
   const projectId = project.id;
 
   useFocusEffect(useCallback(() => void checkTakeFiles(runtime, projectId), [runtime, projectId]));
-
-  // A new part is measured before it adds to the content height, so scrolling waits for that change.
-  function scrollToUnseenPart(): void {
-    if (hasUnseenPart.current) scrollViewRef.current?.scrollToEnd();
-    hasUnseenPart.current = false;
-  }
 
   const headerActions = (
     <>
@@ -52,16 +45,11 @@ export function ProjectScreen({ project }: { project: Project }): ReactElement {
   return (
     <Screen>
       <NavigationHeader title={project.name} onBack={navigateBack} actions={headerActions} />
-      <Animated.ScrollView ref={scrollViewRef} onContentSizeChange={scrollToUnseenPart}>
+      <Animated.ScrollView ref={scrollViewRef}>
         <SummaryCard project={project} counts={counts} />
         <PartList project={project} scrollViewRef={scrollViewRef} />
         <View className="gap-3 px-gutter py-2.5">
-          <AddPartButton
-            project={project}
-            onAdded={() => {
-              hasUnseenPart.current = true;
-            }}
-          />
+          <AddPartButton project={project} />
           {project.takes.length > 0 && (
             <AppText variant="caption" className="pb-1 text-center">
               Tap a take to trim it. Hold it for options.

@@ -14,7 +14,7 @@ export const CAUSES_BY_ERROR_CODE: Record<ImportErrorCode, string> = {
   'no-video': 'It has no picture.',
   'source-missing': 'The file is no longer on this phone.',
   empty: 'The file is empty.',
-  truncated: 'The file is incomplete. Download it again.',
+  truncated: 'It’s incomplete. Download it again.',
   unreadable: 'It’s damaged, or it isn’t a video.',
   'encoder-unsupported': UNKNOWN_CAUSE,
   failed: UNKNOWN_CAUSE,

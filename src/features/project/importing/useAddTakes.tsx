@@ -7,8 +7,7 @@ import { PhotoPermissionSheet } from '@/features/common/PhotoPermissionSheet';
 import { useRuntime } from '@/features/runtime/useRuntime';
 import type { PhotoPermission } from '@/services/photoLibrary';
 import type { Services } from '@/services/services';
-import { countPendingImports } from '@/workflows/importing/importProgress';
-import { dismissImportFailures, pickTakes } from '@/workflows/importing/importTakes';
+import { dismissImportFailures, isPartFull, pickTakes } from '@/workflows/importing/importTakes';
 
 const MESSAGES_BY_PICK_FAILURE = {
   'no-space': 'Your phone is too full for these videos. Free up some space and try again.',
@@ -23,10 +22,7 @@ function requestPermission({ photoLibrary, logError }: Services): Promise<PhotoP
 }
 
 /** Returns the handler of "Add takes", and the permission sheet that the caller must render. */
-export function useAddTakes(
-  part: Part,
-  takeCount: number,
-): { addTakes: () => void; permissionSheet: ReactNode } {
+export function useAddTakes(part: Part): { addTakes: () => void; permissionSheet: ReactNode } {
   const runtime = useRuntime();
   const showToast = useToast();
   const [isExplainingPermission, setIsExplainingPermission] = useState(false);
@@ -41,7 +37,7 @@ export function useAddTakes(
     const state = runtime.store.getState();
     if (state.pickingPartId !== null && state.pickingPartId !== part.id) {
       showToast('Still getting your last videos. Try again in a moment.', 'info');
-    } else if (takeCount + countPendingImports(state, part.id) >= MAX_TAKES_PER_PART) {
+    } else if (isPartFull(state, part)) {
       showToast(`A part holds up to ${MAX_TAKES_PER_PART} takes. Delete one to add more.`, 'warning');
     } else if ((await requestPermission(runtime.services)) === 'denied') {
       setIsExplainingPermission(true);

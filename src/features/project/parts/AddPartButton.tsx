@@ -10,7 +10,7 @@ import { canAddPart, type PartFields } from '@/domain/parts';
 import { PartFormSheet } from './PartFormSheet';
 import { usePartActions } from './usePartActions';
 
-export function AddPartButton({ project, onAdded }: { project: Project; onAdded: () => void }): ReactElement {
+export function AddPartButton({ project }: { project: Project }): ReactElement {
   const { addPart } = usePartActions(project);
   const [isFormOpen, setIsFormOpen] = useState(false);
   const isAtLimit = !canAddPart(project);
@@ -18,7 +18,6 @@ export function AddPartButton({ project, onAdded }: { project: Project; onAdded:
   function submitFields(fields: PartFields): void {
     setIsFormOpen(false);
     addPart(fields);
-    onAdded();
   }
 
   return (

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { FormSheet } from '@/components/FormSheet';
 import { FormTextField } from '@/components/FormTextField';
+import { Hint } from '@/components/Hint';
 import { useFormSubmit } from '@/components/useFormSubmit';
 import { MAX_PART_NAME_LENGTH } from '@/domain/limits';
 import type { Part, Project } from '@/domain/model';
@@ -14,7 +15,7 @@ import { createPartFieldsSchema, getUnusedColorIndex, partCodeSchema, type PartF
 import { PartBadge } from '@/features/common/PartBadge';
 import { colors } from '@/theme/colors';
 
-import { BatchDiscardHint } from './BatchDiscardHint';
+import { describeBatchDiscard } from './describeBatchDiscard';
 import { suggestPartCode } from './suggestPartCode';
 
 interface PartFormSheetProps {
@@ -41,6 +42,7 @@ export function PartFormSheet({
   const submitForm = useFormSubmit(handleSubmit, onSubmit);
   const [name, code] = useWatch({ control, name: ['name', 'code'] });
   const validCode = errors.code ? undefined : partCodeSchema.safeParse(code).data;
+  const discardWarning = describeBatchDiscard(project);
   const colorIndex = part?.colorIndex ?? getUnusedColorIndex(project);
 
   function updateSuggestedCode(newName: string): void {
@@ -89,7 +91,7 @@ export function PartFormSheet({
           {!errors.code && <AppText variant="caption">{describeCode(validCode)}</AppText>}
         </View>
       )}
-      {!part && <BatchDiscardHint project={project} change="Adding a part" />}
+      {!part && discardWarning !== undefined && <Hint tone="warning" message={discardWarning} />}
     </FormSheet>
   );
 }
@@ -107,7 +109,7 @@ function FixedCode({ part }: { part: Part }): ReactElement {
     >
       <PartBadge part={part} />
       <AppText variant="caption" className="flex-1">
-        The code stays {part.code}, because file names use it for this part’s takes.
+        The code stays {part.code}, because your file names use it.
       </AppText>
       <Lock size={16} color={colors.secondary} />
     </View>

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
@@ -7,6 +8,7 @@ import { playImpactHaptic } from '@/components/haptics';
 import type { Part, Project } from '@/domain/model';
 import { getRecord } from '@/domain/records';
 
+import { getTileWidth } from '../takes/tileWidth';
 import { PartSection } from './PartSection';
 import { usePartActions } from './usePartActions';
 
@@ -15,12 +17,20 @@ const MAX_ACTIVATION_TRAVEL = 30;
 
 interface PartListProps {
   project: Project;
-  /** Scrolls when a part is dragged to its edge. */
+  /** The enclosing scroll view, which follows a dragged or added part. */
   scrollViewRef: AnimatedRef<Animated.ScrollView>;
 }
 
 export function PartList({ project, scrollViewRef }: PartListProps): ReactElement {
   const { movePart } = usePartActions(project);
+  const tileWidth = getTileWidth(project, useWindowDimensions());
+  const laidOutPartCount = useRef(project.parts.length);
+
+  // The grid grows only after it has measured a new part, so scrolling waits for that layout.
+  function scrollToNewPart(): void {
+    if (project.parts.length > laidOutPartCount.current) scrollViewRef.current?.scrollToEnd();
+    laidOutPartCount.current = project.parts.length;
+  }
 
   function dropPart({ key, fromIndex, toIndex }: SortableGridDragEndParams<Part>): void {
     playImpactHaptic();
@@ -28,19 +38,21 @@ export function PartList({ project, scrollViewRef }: PartListProps): ReactElemen
   }
 
   return (
-    <Sortable.Grid
-      data={[...project.parts]}
-      renderItem={({ item: part }) => <PartSection project={project} part={part} />}
-      customHandle
-      dragActivationDelay={0}
-      dragActivationFailOffset={MAX_ACTIVATION_TRAVEL}
-      enableActiveItemSnap={false}
-      overDrag="vertical"
-      activeItemScale={0.96}
-      activeItemShadowOpacity={0}
-      scrollableRef={scrollViewRef}
-      onDragStart={playImpactHaptic}
-      onDragEnd={dropPart}
-    />
+    <View onLayout={scrollToNewPart}>
+      <Sortable.Grid
+        data={[...project.parts]}
+        renderItem={({ item: part }) => <PartSection project={project} part={part} tileWidth={tileWidth} />}
+        customHandle
+        dragActivationDelay={0}
+        dragActivationFailOffset={MAX_ACTIVATION_TRAVEL}
+        enableActiveItemSnap={false}
+        overDrag="vertical"
+        activeItemScale={0.96}
+        activeItemShadowOpacity={0}
+        scrollableRef={scrollViewRef}
+        onDragStart={playImpactHaptic}
+        onDragEnd={dropPart}
+      />
+    </View>
   );
 }

@@ -18,8 +18,8 @@ import { PartBadge } from '@/features/common/PartBadge';
 import { useRuntime } from '@/features/runtime/useRuntime';
 import { renamePart } from '@/workflows/parts';
 
-import { BatchDiscardHint } from './BatchDiscardHint';
 import { DeletePartDialog } from './DeletePartDialog';
+import { describeBatchDiscard } from './describeBatchDiscard';
 import { PartFormSheet } from './PartFormSheet';
 import { usePartActions } from './usePartActions';
 
@@ -43,6 +43,7 @@ export function PartOptionsSheet({
   const [step, setStep] = useState<'options' | 'rename' | 'delete'>('options');
   const partIndex = project.parts.indexOf(part);
   const partCount = project.parts.length;
+  const discardWarning = describeBatchDiscard(project);
 
   function saveFields(fields: PartFields): void {
     onClose();
@@ -88,9 +89,21 @@ export function PartOptionsSheet({
       <View>
         <RowGroup>
           <ListRow label="Rename" icon={Pencil} onPress={() => setStep('rename')} />
-          {partIndex > 0 && <ListRow label="Move up" icon={ArrowUp} onPress={() => moveByOffset(-1)} />}
+          {partIndex > 0 && (
+            <ListRow
+              label="Move up"
+              description={discardWarning}
+              icon={ArrowUp}
+              onPress={() => moveByOffset(-1)}
+            />
+          )}
           {partIndex < partCount - 1 && (
-            <ListRow label="Move down" icon={ArrowDown} onPress={() => moveByOffset(1)} />
+            <ListRow
+              label="Move down"
+              description={discardWarning}
+              icon={ArrowDown}
+              onPress={() => moveByOffset(1)}
+            />
           )}
           <ListRow
             label="Delete part"
@@ -100,11 +113,7 @@ export function PartOptionsSheet({
             onPress={() => setStep('delete')}
           />
         </RowGroup>
-        {canDeletePart(project) ? (
-          <BatchDiscardHint project={project} change="Moving a part" />
-        ) : (
-          <Hint message="A project needs at least one part." />
-        )}
+        {!canDeletePart(project) && <Hint message="A project needs at least one part." />}
       </View>
     </Sheet>
   );

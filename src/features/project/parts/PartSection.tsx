@@ -14,9 +14,15 @@ import { EmptyPart } from './EmptyPart';
 import { PartHeader } from './PartHeader';
 import { PartOptionsSheet } from './PartOptionsSheet';
 
-export function PartSection({ project, part }: { project: Project; part: Part }): ReactElement {
+interface PartSectionProps {
+  project: Project;
+  part: Part;
+  tileWidth: number;
+}
+
+export function PartSection({ project, part, tileWidth }: PartSectionProps): ReactElement {
   const takes = getPartTakes(project, part.id);
-  const { addTakes, permissionSheet } = useAddTakes(part, takes.length);
+  const { addTakes, permissionSheet } = useAddTakes(part);
   const isPicking = useAppState((state) => state.pickingPartId === part.id);
   const pendingImportCount = useAppState((state) => countPendingImports(state, part.id));
   const [isShowingOptions, setIsShowingOptions] = useState(false);
@@ -40,6 +46,7 @@ export function PartSection({ project, part }: { project: Project; part: Part })
           project={project}
           part={part}
           takes={takes}
+          tileWidth={tileWidth}
           placeholderCount={placeholderCount}
           onAddTakes={addTakes}
         />

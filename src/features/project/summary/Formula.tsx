@@ -58,7 +58,11 @@ export function Formula({ project, total }: { project: Project; total: bigint })
           <AnimatedTotal total={total} />
         </Text>
       </AppText>
-      <AppText variant="caption" isCompact className={layout.isTotalOnOwnLine ? 'self-end pb-0.5' : undefined}>
+      <AppText
+        variant="caption"
+        isCompact
+        className={layout.isTotalOnOwnLine ? 'self-end pb-0.5' : undefined}
+      >
         {totalText === '1' ? 'combination' : 'combinations'}
       </AppText>
     </View>

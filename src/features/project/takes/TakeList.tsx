@@ -1,40 +1,31 @@
-import { clamp, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View, type FlatList, type ScaledSize } from 'react-native';
+import { View, type FlatList } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import type { Part, Project, Take } from '@/domain/model';
 import { getSelectedTakes } from '@/domain/takeSelection';
 import { sizes } from '@/theme/dimensions';
-import { maxFontScales } from '@/theme/typography';
 
 import { ImportTile } from '../importing/ImportTile';
 import { AddTile } from './AddTile';
 import { TakeButton } from './TakeButton';
 import { TakeOptionsSheet } from './TakeOptionsSheet';
+import { TILE_GAP, VISIBLE_TILE_COUNT } from './tileWidth';
 
-const VISIBLE_TILE_COUNT = 5;
-// In points. A narrower tile has no room for its code beside its duration.
-const MIN_TILE_WIDTH = 60;
-const MAX_TILE_WIDTH = 84;
-const TILE_GAP = 8;
-
+const TAKE_COUNT_BEFORE_PLACEHOLDERS = 2;
 const CONTENT_STYLE = { paddingLeft: sizes.gutter, paddingRight: sizes.gutter - TILE_GAP };
 
 interface TakeListProps {
   project: Project;
   part: Part;
   takes: readonly Take[];
+  /** In points. */
+  tileWidth: number;
   /** The number of import tiles after the takes. */
   placeholderCount: number;
   onAddTakes: () => void;
-}
-
-function getTileWidth({ width, fontScale }: ScaledSize): number {
-  const minWidth = MIN_TILE_WIDTH * Math.min(fontScale, maxFontScales.compact);
-  const rowWidth = width - 2 * sizes.gutter;
-  return clamp((rowWidth + TILE_GAP) / VISIBLE_TILE_COUNT - TILE_GAP, minWidth, MAX_TILE_WIDTH);
 }
 
 /** The virtualized horizontal row of a part's takes. */
@@ -42,11 +33,11 @@ export function TakeList({
   project,
   part,
   takes,
+  tileWidth,
   placeholderCount,
   onAddTakes,
 }: TakeListProps): ReactElement {
   const listRef = useRef<FlatList<Take | null>>(null);
-  const tileWidth = getTileWidth(useWindowDimensions());
   const cellWidth = tileWidth + TILE_GAP;
   const [optionsTakeId, setOptionsTakeId] = useState<string | null>(null);
   const optionsTake = takes.find(({ id }) => id === optionsTakeId);
@@ -58,7 +49,8 @@ export function TakeList({
   }
 
   function scrollToPlaceholders(): void {
-    if (placeholderCount > 0) listRef.current?.scrollToIndex({ index: takes.length, viewPosition: 0.5 });
+    const firstVisibleIndex = Math.max(0, takes.length - TAKE_COUNT_BEFORE_PLACEHOLDERS);
+    if (placeholderCount > 0) listRef.current?.scrollToOffset({ offset: firstVisibleIndex * cellWidth });
   }
 
   return (
