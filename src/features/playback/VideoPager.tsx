@@ -91,6 +91,7 @@ export function VideoPager({
     <GestureDetector gesture={gesture}>
       <View {...adjustableProps} collapsable={false} className="absolute inset-0 overflow-hidden">
         <Animated.View style={[{ flex: 1, width: count * pageWidth, pointerEvents: 'none' }, scrollStyle]}>
+          {/* A separate parent, so that adding a poster never re-inserts the native video views. */}
           <View collapsable={false} className="flex-1">
             {posterIndexes.map((pageIndex) => (
               <VideoFrame key={pageIndex} left={pageIndex * pageWidth}>

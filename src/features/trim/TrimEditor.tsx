@@ -57,15 +57,17 @@ export function TrimEditor({ project, partTakes, take, selection }: TrimEditorPr
             <ClipView player={playback.player} />
           </VideoPager>
         }
+        header={
+          <TrimHeader
+            title={formatTakeName(part, take)}
+            position={selection}
+            onShowOptions={() => openOverlay('options')}
+            onDelete={() => openOverlay('deletion')}
+          />
+        }
         overlay={
           <>
             <SourceStatusOverlay status={status} explanations={FAILURE_EXPLANATIONS} />
-            <TrimHeader
-              title={formatTakeName(part, take)}
-              position={selection}
-              onShowOptions={() => openOverlay('options')}
-              onDelete={() => openOverlay('deletion')}
-            />
             <PagerButtons selection={selection} noun="take" />
           </>
         }

@@ -13,7 +13,7 @@ const ZOOM_STEP = 4;
 export function ZoomControl({ zoom }: { zoom: TimelineZoom }): ReactElement {
   const { factor, maxFactor, multiplyZoom } = zoom;
   return (
-    <View className="absolute -top-12 right-3 flex-row items-center rounded-full bg-raised/90">
+    <View className="absolute -top-12 right-3 flex-row items-center rounded-full bg-raised">
       <IconButton
         icon={ZoomOut}
         label="Zoom out"
