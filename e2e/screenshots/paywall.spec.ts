@@ -69,7 +69,7 @@ for (const [storeResult, title] of [
 
 test('successful purchase', async ({ app, page }) => {
   await page.clock.install();
-  await app.launch({ url, settings: { storeDelayMs: 0 } });
+  await app.launch({ url });
   await expect(page.getByRole('button', { name: 'Subscribe' })).toBeEnabled();
   // A paused clock keeps the confirmation from closing before the capture.
   await page.clock.pauseAt(addHours(new Date(), 1));

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { timings } from '@/theme/motion';
@@ -37,10 +37,11 @@ export function OverlayLayer({ entry, isTopmost }: OverlayLayerProps): ReactElem
       style={{ pointerEvents: isOpen ? 'auto' : 'none' }}
     >
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, backdropStyle]}>
-        <Pressable
+        {/* Only a touch that starts here dismisses, not the end of the long press that opened the overlay. */}
+        <View
           testID="overlay-backdrop"
-          tabIndex={-1}
-          onPress={() => onDismiss()}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onDismiss()}
           className="flex-1 bg-black/70"
         />
       </Animated.View>

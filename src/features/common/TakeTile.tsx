@@ -22,7 +22,7 @@ export function TakeTile({ take, part, children, ...viewProps }: TakeTileProps):
       {children}
       <View className="absolute inset-x-0 bottom-0 flex-row flex-wrap justify-between gap-x-1 bg-surface/90 px-1.5 py-1">
         <AppText variant="micro" className="font-mono" style={{ color: getPartColor(part.colorIndex) }}>
-          {getTakeCode(part, take)}{' '}
+          {getTakeCode(part, take)}
         </AppText>
         <AppText variant="micro">{formatDuration(getRangeDurationMs(getTrimRange(take)))}</AppText>
       </View>
