@@ -32,6 +32,8 @@ test('export running', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Resume export' }).tap();
 
   await expect(page.getByText('Video 4 of 5')).toBeVisible();
+  // The ring leaves its initial value once the segment cache has been checked.
+  await expect(page.getByText('40%')).toBeHidden();
   await captureScreenshot(page, 'export-running');
 });
 

@@ -40,15 +40,22 @@ test('review with all videos removed', async ({ app, page }) => {
   await captureScreenshot(page, 'review-all-removed');
 });
 
-test('review of 200 videos', async ({ app, page }) => {
+test('review of 200 videos, scrolled to the end', async ({ app, page }) => {
   const takeCounts = [10, 5, 5];
-  const project = createSampleProject({
-    takeCounts,
-    candidateCodes: createCombinationCodes(200, takeCounts),
+  const candidateCodes = createCombinationCodes(200, takeCounts);
+  await app.launch({
+    url,
+    settings,
+    projects: [createSampleProject({ takeCounts, candidateCodes })],
+    isPro: true,
   });
-  await app.launch({ url, settings, projects: [project], isPro: true });
 
-  await expect(page.getByText(/^200 videos/)).toBeVisible();
+  await page.getByText(candidateCodes[0]).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 40_000);
+    await expect(page.getByText(candidateCodes[199])).toBeInViewport({ timeout: 2000 });
+  }).toPass();
+
   await captureScreenshot(page, 'review-200-videos');
 });
 

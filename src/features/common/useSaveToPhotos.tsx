@@ -25,7 +25,7 @@ export function useSaveToPhotos(projectId: string): SaveToPhotos {
   const runtime = useRuntime();
   const showToast = useToast();
   const [status, setStatus] = useState<SaveExportResult | 'idle' | 'saving'>('idle');
-  // A second tap can arrive before `status` renders, and would add each video to Photos twice.
+  // A save moves its file, so an overlapping request would hold outdated paths.
   const isInProgress = useRef(false);
 
   async function saveUntilFailure(records: readonly ExportRecord[]): Promise<SaveExportResult> {

@@ -24,20 +24,21 @@ interface ExportActionBarProps {
   onExport: () => void;
 }
 
-function getButtons(props: ExportActionBarProps): { primary: ButtonProps; secondary?: ButtonProps } {
+function getButtons(props: ExportActionBarProps): { primary: ButtonProps; secondary: ButtonProps } {
   const { overview, actions, isStarting, isSaving, onStop, onResume, onExport } = props;
   const { phase, records, unsavedRecords, failedJobs, exportableCandidates } = overview;
   const hasRecords = records.length > 0;
   const stopButton = { label: 'Stop', onPress: onStop };
+  const doneButton = { label: 'Done', onPress: navigateBack };
   const shareButton = {
     label: hasRecords ? `Share ${formatCount(records.length, 'video')}` : 'Share',
     icon: Share,
     isDisabled: !hasRecords,
     onPress: () => actions.shareExports(records),
   };
-  const compactShareButton = hasRecords
+  const shareOrDoneButton = hasRecords
     ? { ...shareButton, label: 'Share', accessibilityLabel: shareButton.label }
-    : undefined;
+    : doneButton;
 
   if (phase === 'running') return { primary: shareButton, secondary: stopButton };
   if (phase === 'paused') {
@@ -47,14 +48,14 @@ function getButtons(props: ExportActionBarProps): { primary: ButtonProps; second
     const label = `Export ${formatCount(exportableCandidates.length, 'video')}`;
     return {
       primary: { label, icon: Download, isLoading: isStarting, onPress: onExport },
-      secondary: compactShareButton,
+      secondary: shareOrDoneButton,
     };
   }
   if (phase === 'failed') {
     const label = failedJobs.length === 1 ? 'Retry' : 'Retry all';
     return {
       primary: { label, icon: RotateCw, onPress: () => actions.retryJobs(failedJobs) },
-      secondary: compactShareButton,
+      secondary: shareOrDoneButton,
     };
   }
   if (unsavedRecords.length > 0) {
@@ -69,14 +70,14 @@ function getButtons(props: ExportActionBarProps): { primary: ButtonProps; second
       },
     };
   }
-  return { primary: shareButton, secondary: { label: 'Done', onPress: navigateBack } };
+  return { primary: shareButton, secondary: doneButton };
 }
 
 export function ExportActionBar(props: ExportActionBarProps): ReactElement {
   const { primary, secondary } = getButtons(props);
   return (
     <ActionBar className="flex-row flex-wrap">
-      {secondary && <Button {...secondary} variant="secondary" className="grow px-3" />}
+      <Button {...secondary} variant="secondary" className="grow px-3" />
       <Button {...primary} className="grow px-3" />
     </ActionBar>
   );

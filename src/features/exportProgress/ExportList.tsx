@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { difference } from 'es-toolkit';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -50,6 +50,14 @@ interface ExportListProps {
 export function ExportList({ project, overview, actions, header }: ExportListProps): ReactElement {
   const runtime = useRuntime();
   const { jobs, pendingCount, failedJobs, exportableCandidates, blockedCandidates } = overview;
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const isRunning = overview.phase === 'running';
+
+  // The result of a run is in the header.
+  useEffect(() => {
+    if (!isRunning) listRef.current?.scrollToTop({ animated: true });
+  }, [isRunning]);
+
   const dismissAction = {
     label: 'Dismiss',
     accessibilityLabel: 'Dismiss failed videos',
@@ -90,6 +98,7 @@ export function ExportList({ project, overview, actions, header }: ExportListPro
 
   return (
     <FlashList
+      ref={listRef}
       data={[...jobItems, ...candidateItems]}
       keyExtractor={({ id }) => id}
       getItemType={(item) => ('title' in item ? 'heading' : 'video')}

@@ -36,7 +36,7 @@ export function ExportNotices({ projectId, overview, onUpgrade }: ExportNoticesP
           tone="warning"
           icon={ImageOff}
           title={`${formatCount(unsavedRecords.length, 'video isn’t', 'videos aren’t')} in Photos`}
-          message="Photo access was off. Allow it and tap Save, or share from here."
+          message="Allow photo access, then tap Save. Or share from here."
           action={{ label: 'Open Settings', onPress: openSystemSettings }}
         />
       )}
@@ -44,7 +44,7 @@ export function ExportNotices({ projectId, overview, onUpgrade }: ExportNoticesP
         <Notice
           icon={Lock}
           title="No free exports left"
-          message={`${formatCount(blockedCandidates.length, 'more video is', 'more videos are')} waiting.`}
+          message={`${formatCount(blockedCandidates.length, 'video is', 'videos are')} waiting.`}
           action={{ label: 'Upgrade', onPress: onUpgrade }}
         />
       )}

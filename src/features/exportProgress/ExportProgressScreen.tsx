@@ -83,7 +83,7 @@ export function ExportProgressScreen({ project }: { project: Project }): ReactEl
         <MessageView
           icon={Download}
           title="Nothing is exporting"
-          body="Generate a batch in the project, then tap Export all. Earlier exports are in its History."
+          body="Generate a batch and tap Export all. Earlier exports are in History."
         >
           <Button label="Go to project" onPress={() => router.dismissTo(`/project/${project.id}`)} />
         </MessageView>

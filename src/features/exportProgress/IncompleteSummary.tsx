@@ -25,7 +25,7 @@ function getSummaryContent(overview: ExportOverview, isPro: boolean): SummaryCon
     return {
       icon: <Pause size={26} color={colors.warning} fill={colors.warning} />,
       totalCount: jobs.length,
-      caption: `${formatCount(pendingCount, 'video is', 'videos are')} waiting. Resume when you’re ready.`,
+      caption: `${formatCount(pendingCount, 'video is', 'videos are')} waiting.\nNothing is lost.`,
     };
   }
   if (phase === 'stopped') {
@@ -39,7 +39,7 @@ function getSummaryContent(overview: ExportOverview, isPro: boolean): SummaryCon
   return {
     icon: <TriangleAlert size={28} color={colors.danger} />,
     totalCount: jobs.length,
-    caption: isPro ? failureText : `${failureText} Failed videos don’t use your free exports.`,
+    caption: isPro ? failureText : `${failureText}\nFailures cost no free exports.`,
   };
 }
 

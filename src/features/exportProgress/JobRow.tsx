@@ -12,16 +12,18 @@ import type { Tone } from '@/components/tones';
 import { findJobExport } from '@/domain/exportJobs';
 import type { ExportJob, ExportRecord, Project } from '@/domain/model';
 import { getRecord } from '@/domain/records';
+import { SAVE_STATUS_TEXTS } from '@/features/history/describeExport';
 
 import { getFailureMessage } from './failureMessages';
 import { JobProgress } from './JobProgress';
 import { VideoRow } from './VideoRow';
 
-const HINTS_BY_SAVE_STATUS: Record<ExportRecord['saveStatus'], { message: string; tone: Tone }> = {
-  saved: { message: 'Saved to Photos', tone: 'success' },
-  unconfirmed: { message: 'May not be in Photos', tone: 'warning' },
-  'not-saved': { message: 'Not in Photos', tone: 'warning' },
-};
+function getSaveHint({ saveStatus }: ExportRecord): { message: string; tone: Tone } {
+  const warningText = SAVE_STATUS_TEXTS[saveStatus];
+  return warningText === null
+    ? { message: 'Saved to Photos', tone: 'success' }
+    : { message: warningText, tone: 'warning' };
+}
 
 export interface JobActions {
   retryJobs: (jobs: readonly ExportJob[]) => void;
@@ -41,7 +43,7 @@ export function JobRow({ project, job, actions }: JobRowProps): ReactElement {
   const { code } = combination;
 
   if (record) {
-    const hint = HINTS_BY_SAVE_STATUS[record.saveStatus];
+    const hint = getSaveHint(record);
     const playAction = {
       hint: hint.message,
       onPress: () => router.navigate(`/project/${project.id}/export-player?exportId=${record.id}`),

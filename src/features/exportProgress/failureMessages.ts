@@ -35,17 +35,17 @@ const MESSAGES_BY_ERROR_CODE: Record<ExportErrorCode, FailureMessage> = {
   failed: {
     status: 'Couldn’t render',
     cause: 'Rendering didn’t finish',
-    advice: 'Retry. If it fails again, one of its takes may be damaged.',
+    advice: 'Retry. If the same video fails again, one of its takes may be damaged.',
   },
   'save-failed': {
     status: 'Couldn’t save to Photos',
     cause: 'Saving to Photos didn’t work',
-    advice: 'The rendering is done, so a retry is quick.',
+    advice: 'Nothing is lost. A retry is quick.',
   },
   interrupted: {
     status: 'Interrupted',
-    cause: 'Takemix was closed or in the background',
-    advice: 'Retry, and keep it open until it finishes.',
+    cause: 'The export was interrupted',
+    advice: 'Retry, and keep Takemix open.',
   },
 };
 

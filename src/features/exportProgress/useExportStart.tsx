@@ -74,7 +74,7 @@ export function useExportStart(project: Project): ExportStart {
         <ConfirmDialog
           icon={VideoOff}
           title="Choose other settings"
-          body={`This phone can’t encode video at ${formatVideoSettings(project)}.`}
+          body={`This phone can’t encode video at\n${formatVideoSettings(project)}.`}
           confirmLabel="Change export settings"
           onConfirm={openSettings}
           onCancel={closeOverlay}

@@ -7,7 +7,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import type { VideoSettings } from '@/domain/exportSettings';
 
 import { isKnownUnsupported, type EncoderTrial } from './encoderSupport';
-import { describeUnsupportedSettings, getOptionLabel } from './optionLabels';
+import { describeUnsupportedSettings, formatOptions } from './optionLabels';
 
 interface SettingSelectorProps<Field extends keyof VideoSettings> {
   title: string;
@@ -32,7 +32,7 @@ export function SettingSelector<Field extends keyof VideoSettings>({
   const options = values.map((value) => {
     const settings = { ...selection, [field]: value };
     const isDisabled = isKnownUnsupported(settings, trials);
-    return { value, settings, isDisabled, label: getOptionLabel(settings, field) };
+    return { value, settings, isDisabled, label: formatOptions(settings, [field]) };
   });
   const disabledOptions = options.filter(({ isDisabled }) => isDisabled);
 

@@ -65,6 +65,10 @@ export function findFallbackSettings(
   );
 }
 
+export function getDifferingFields(first: VideoSettings, second: VideoSettings): (keyof VideoSettings)[] {
+  return VIDEO_FIELDS.filter((field) => first[field] !== second[field]);
+}
+
 /** A successful trial covers the smaller frames and lower frame rates of its codec. */
 function isCoveredBySuccess(settings: VideoSettings, trials: readonly EncoderTrial[]): boolean {
   return trials.some(
@@ -81,7 +85,7 @@ function findTrial(settings: VideoSettings, trials: readonly EncoderTrial[]): En
 }
 
 function countDifferences(first: VideoSettings, second: VideoSettings): number {
-  return VIDEO_FIELDS.filter((field) => first[field] !== second[field]).length;
+  return getDifferingFields(first, second).length;
 }
 
 function getFrameHeight({ resolution }: VideoSettings): number {

@@ -1,12 +1,14 @@
 import { CODEC_LABELS, DEFAULT_EXPORT_SETTINGS, type VideoSettings } from '@/domain/exportSettings';
 
-import { VIDEO_FIELDS, type EncoderTrial } from './encoderSupport';
+import { getDifferingFields, VIDEO_FIELDS, type EncoderTrial } from './encoderSupport';
 
-export function getOptionLabel(
+/** Returns the labels of `fields`, such as "4K 60 fps". */
+export function formatOptions(
   { resolution, fps, codec }: VideoSettings,
-  field: keyof VideoSettings,
+  fields: readonly (keyof VideoSettings)[],
 ): string {
-  return { resolution, fps: `${fps} fps`, codec: CODEC_LABELS[codec] }[field];
+  const labels = { resolution, fps: `${fps} fps`, codec: CODEC_LABELS[codec] };
+  return fields.map((field) => labels[field]).join(' ');
 }
 
 /** Names only the options that differ from the defaults, unless those have worked with other options. */
@@ -14,10 +16,10 @@ export function describeUnsupportedSettings(
   settings: VideoSettings,
   trials: readonly EncoderTrial[],
 ): string {
-  const changedFields = VIDEO_FIELDS.filter((field) => settings[field] !== DEFAULT_EXPORT_SETTINGS[field]);
+  const changedFields = getDifferingFields(settings, DEFAULT_EXPORT_SETTINGS);
   const hasWorkingVariant = trials.some(
     (trial) => trial.isSupported && changedFields.every((field) => trial.settings[field] === settings[field]),
   );
   const fields = changedFields.length === 0 || hasWorkingVariant ? VIDEO_FIELDS : changedFields;
-  return `This phone can’t encode ${fields.map((field) => getOptionLabel(settings, field)).join(' ')} video.`;
+  return `This phone can’t encode ${formatOptions(settings, fields)} video.`;
 }

@@ -12,11 +12,12 @@ import { updateExportSettings } from '@/workflows/projects';
 import {
   findFallbackSettings,
   findNextTrialSettings,
+  getDifferingFields,
   isKnownUnsupported,
   VIDEO_FIELDS,
   type EncoderTrial,
 } from './encoderSupport';
-import { describeUnsupportedSettings } from './optionLabels';
+import { describeUnsupportedSettings, formatOptions } from './optionLabels';
 
 async function runTrial(
   { mediaProcessor, logError }: Services,
@@ -46,7 +47,8 @@ export function useEncoderTrials(project: Project): { trials: readonly EncoderTr
     if (!fallback) return;
     updateExportSettings(runtime, project.id, pick(fallback, VIDEO_FIELDS));
     const reason = describeUnsupportedSettings(selection, latestTrials.current);
-    showToast(`${reason} Switched to ${formatVideoSettings(fallback)}.`, 'warning');
+    const newOptions = formatOptions(fallback, getDifferingFields(fallback, selection));
+    showToast(`${reason} Switched to ${newOptions}.`, 'warning');
   }
 
   const checkSettings = useEffectEvent(async (settings: VideoSettings) => {

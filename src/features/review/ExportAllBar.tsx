@@ -29,6 +29,9 @@ interface ExportAllBarProps {
 export function ExportAllBar({ project, isStarting, onExport }: ExportAllBarProps): ReactElement {
   const isPro = useAppState(selectIsPro);
   const allowance = getQueueAllowance(project, isPro);
+  const caption = isPro
+    ? formatVideoSettings(project)
+    : describeAllowance(allowance, getCandidates(project).length);
   return (
     <ActionBar>
       <Button
@@ -38,7 +41,7 @@ export function ExportAllBar({ project, isStarting, onExport }: ExportAllBarProp
         onPress={onExport}
       />
       <AppText variant="caption" isCompact className="text-center">
-        {isPro ? formatVideoSettings(project) : describeAllowance(allowance, getCandidates(project).length)}
+        {isStarting ? 'Checking storage and settings…' : caption}
       </AppText>
     </ActionBar>
   );

@@ -40,7 +40,7 @@ export function MissingTakeNotice({ videoCount, onRemove }: MissingTakeNoticePro
   return (
     <Notice
       tone="warning"
-      title={`${formatCount(videoCount, 'video')} can’t be exported`}
+      title={`Can’t export ${formatCount(videoCount, 'video')}`}
       message="A take is no longer on this phone."
       action={{ label: videoCount === 1 ? 'Remove it' : 'Remove them', onPress: onRemove }}
       className="mx-1.5 mb-3"
