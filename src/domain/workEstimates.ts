@@ -3,7 +3,7 @@ import type { Clip } from './model';
 import { getTotalDurationMs } from './trims';
 
 /** The time to assemble, verify and save one second of video, relative to the time to encode it. */
-const ASSEMBLY_WORK_RATIO = 0.05;
+export const ASSEMBLY_WORK_RATIO = 0.05;
 /** An earlier estimate would mostly measure start-up time. */
 const MIN_ELAPSED_MS = 1500;
 const MIN_FRACTION = 0.03;

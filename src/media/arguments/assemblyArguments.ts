@@ -49,7 +49,8 @@ export function buildAacArguments(maxLevelDb: number): string[] {
 /** Copies the video packets and encodes the audio once, because copied AAC segments click and drift. */
 export function buildAssemblyArguments(paths: AssemblyPaths, codec: Codec, maxLevelDb: number): string[] {
   return [
-    buildConcatInput(paths.videoListPath),
+    // Copying needs no decoder. With one, probing the segments takes a third of the run's time.
+    ['-codec_whitelist', 'none', ...buildConcatInput(paths.videoListPath)],
     buildConcatInput(paths.audioListPath),
     ['-map', '0:v', '-c:v', 'copy', ...SAMPLE_ENTRY_ARGUMENTS[codec]],
     COLOR_TAG_ARGUMENTS,

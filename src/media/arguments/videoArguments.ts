@@ -92,7 +92,8 @@ export function buildTransportStreamOutput(frameCount: number, outputPath: strin
 /** Copies an MPEG-TS stream into MP4. The codec headers also stay in the keyframes. */
 export function buildRemuxArguments(inputPath: string, fps: FrameRate, outputPath: string): string[] {
   return [
-    ['-f', 'mpegts', '-i', inputPath],
+    // The first frame gives every stream parameter. The default probe decodes more and doubles the time.
+    ['-probesize', '4096', '-f', 'mpegts', '-i', inputPath],
     ['-c', 'copy'],
     // MPEG-TS stores no packet duration, and an MP4 edit list hides a last frame that has none.
     ['-bsf:v', `setts=pts=PTS:dts=DTS:duration=${MPEG_TS_TICKS_PER_SECOND / fps}`],

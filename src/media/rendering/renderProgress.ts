@@ -1,5 +1,7 @@
 import { clamp, sumBy } from 'es-toolkit';
 
+import { ASSEMBLY_WORK_RATIO } from '@/domain/workEstimates';
+
 type ReportOutputTime = (outputTimeMs: number) => void;
 
 export interface RenderProgress {
@@ -7,9 +9,6 @@ export interface RenderProgress {
   addEncode: (durationMs: number) => ReportOutputTime;
   reportAssembly: ReportOutputTime;
 }
-
-/** The cost of assembling one second of video, relative to encoding it. */
-const ASSEMBLY_COST = 0.1;
 
 /** Combines the FFmpeg runs of one attempt to render a video into the completed fraction of its work. */
 export function createRenderProgress(
@@ -31,7 +30,7 @@ export function createRenderProgress(
 
   return {
     addEncode: (durationMs) => addStep(durationMs, 1),
-    reportAssembly: addStep(videoDurationMs, ASSEMBLY_COST),
+    reportAssembly: addStep(videoDurationMs, ASSEMBLY_WORK_RATIO),
   };
 }
 

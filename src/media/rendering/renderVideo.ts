@@ -1,9 +1,9 @@
-import { sumBy } from 'es-toolkit';
 import PQueue from 'p-queue';
 
 import type { ExportSettings } from '@/domain/exportSettings';
 import type { Clip } from '@/domain/model';
 import type { SandboxPath } from '@/domain/sandboxPaths';
+import { getRangeDurationMs, getTotalDurationMs } from '@/domain/trims';
 
 import type { Encoding } from '../arguments/videoArguments';
 import { runInQueue, runTaskGroup } from '../execution/cancellation';
@@ -19,10 +19,6 @@ type ClipSegments = [video: Segment, audio: Segment];
 
 /** The next clip waits at the encoder, which is therefore busy while the previous clip is verified. */
 const PREPARATION_CONCURRENCY = 2;
-
-function getDurationMs({ startMs, endMs }: Clip): number {
-  return endMs - startMs;
-}
 
 function getClipSegments(
   context: RenderContext,
@@ -68,17 +64,19 @@ export function renderVideo(
 ): Promise<SandboxPath> {
   return context.encoderSelector.runWithFallback(settings, callerSignal, async (encoding) => {
     const uncachedClips = await findClipsWithoutVideoSegment(context, clips, encoding);
-    const progress = createRenderProgress(sumBy(clips, getDurationMs), reportFraction);
+    const progress = createRenderProgress(getTotalDurationMs(clips), reportFraction);
 
     async function prepareClip(clip: Clip, signal: AbortSignal): Promise<ClipSegments> {
-      const onProgress = uncachedClips.includes(clip) ? progress.addEncode(getDurationMs(clip)) : undefined;
+      const onProgress = uncachedClips.includes(clip)
+        ? progress.addEncode(getRangeDurationMs(clip))
+        : undefined;
       const segments = await getClipSegments(
         context,
         clip,
         { ...settings, ...encoding },
         { signal, onProgress },
       );
-      onProgress?.(getDurationMs(clip));
+      onProgress?.(getRangeDurationMs(clip));
       return segments;
     }
 
