@@ -1,4 +1,4 @@
-import { getExportedCombinations } from './combinations';
+import { getExportedCombinations, getTakesById } from './combinations';
 import type { Combination, ExportRecord, Project, Take } from './model';
 import { indexById } from './records';
 
@@ -13,7 +13,7 @@ export interface HistoryEntry {
 /** Returns the finished exports, newest first. */
 export function getExportHistory(project: Project): HistoryEntry[] {
   const combinationsById = indexById(getExportedCombinations(project));
-  const takesById = indexById(project.takes);
+  const takesById = getTakesById(project);
   const entries = project.exports.flatMap((record) => {
     const combination = combinationsById.get(record.combinationId);
     if (!combination) {

@@ -10,7 +10,7 @@ export type TakeOffsets = readonly number[];
 /** The Cartesian product of the takes of each part, less excluded combinations. Only exclusions use memory. */
 export class CombinationPool {
   readonly takeCounts: readonly number[];
-  readonly productSize: bigint;
+  private readonly productSize: bigint;
   private readonly takesByPart: readonly (readonly Take[])[];
   private readonly excludedKeys = new Set<string>();
 

@@ -43,46 +43,32 @@ export class OverlapCosts {
 
   /** Adds a video to the batch and returns the cost of its overlap with the other videos. */
   addVideo(offsets: TakeOffsets): number {
-    const rows = this.getRows(offsets);
-    const cost = this.sumCosts(rows);
-    this.addWeights(rows, BATCH_WEIGHTS, 1);
-    return cost;
+    return this.addWeights(this.getRows(offsets), BATCH_WEIGHTS, 1);
   }
 
   /** Removes a video from the batch and returns the cost that its overlap had. */
   removeVideo(offsets: TakeOffsets): number {
-    const rows = this.getRows(offsets);
-    this.addWeights(rows, BATCH_WEIGHTS, -1);
-    return this.sumCosts(rows);
+    return this.addWeights(this.getRows(offsets), BATCH_WEIGHTS, -1);
   }
 
   private getRows(offsets: TakeOffsets): number[] {
     return offsets.map((offset, partIndex) => getElement(this.firstRows, partIndex) + offset);
   }
 
-  private sumCosts(rows: readonly number[]): number {
+  /** Updates the cells of one video, and returns their sum without that video's own weights. */
+  private addWeights(rows: readonly number[], weights: OverlapWeights, sign: 1 | -1): number {
     let cost = 0;
-    this.visitCells(rows, (cellIndex) => (cost += this.matrix[cellIndex] ?? 0));
-    return cost;
-  }
-
-  private addWeights(rows: readonly number[], weights: OverlapWeights, sign: 1 | -1): void {
-    this.visitCells(rows, (cellIndex, isDiagonal) => {
-      const weight = isDiagonal ? weights.sharedTake : weights.sharedPair;
-      this.matrix[cellIndex] = (this.matrix[cellIndex] ?? 0) + sign * weight;
-    });
-  }
-
-  private visitCells(
-    rows: readonly number[],
-    visitCell: (cellIndex: number, isDiagonal: boolean) => void,
-  ): void {
     for (const row of rows) {
       for (const column of rows) {
         if (row <= column) {
-          visitCell(row * this.rowCount + column, row === column);
+          const cellIndex = row * this.rowCount + column;
+          const oldValue = this.matrix[cellIndex] ?? 0;
+          const newValue = oldValue + sign * (row === column ? weights.sharedTake : weights.sharedPair);
+          this.matrix[cellIndex] = newValue;
+          cost += Math.min(oldValue, newValue);
         }
       }
     }
+    return cost;
   }
 }
