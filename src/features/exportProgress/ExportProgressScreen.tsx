@@ -67,7 +67,7 @@ export function ExportProgressScreen({ project }: { project: Project }): ReactEl
   }
 
   const listHeader = (
-    <View className="gap-2 px-gutter pb-2.5 pt-1.5">
+    <View className="gap-2 px-gutter pb-2.5">
       <ExportSummary project={project} overview={overview} />
       {/* A notice that appeared during the run would move the rows under the user's finger. */}
       {overview.phase !== 'running' && (
@@ -89,7 +89,9 @@ export function ExportProgressScreen({ project }: { project: Project }): ReactEl
         </MessageView>
       ) : (
         <>
-          <ExportList project={project} overview={overview} actions={actions} header={listHeader} />
+          <View className="flex-1 pt-1.5">
+            <ExportList project={project} overview={overview} actions={actions} header={listHeader} />
+          </View>
           <ExportActionBar
             overview={overview}
             actions={actions}

@@ -75,7 +75,7 @@ export function BatchReviewScreen({ project, requestedCount }: BatchReviewScreen
       {hasCandidates ? (
         <>
           <View
-            className={mergeClassNames('flex-1', isStarting && 'opacity-60')}
+            className={mergeClassNames('flex-1 pt-1.5', isStarting && 'opacity-60')}
             style={{ pointerEvents: isStarting ? 'none' : 'auto' }}
           >
             <CandidateGrid project={displayedProject} requestedCount={requestedCount} />

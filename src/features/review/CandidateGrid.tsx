@@ -16,7 +16,7 @@ import { MissingTakeNotice, ShortfallNotice } from './ReviewNotices';
 
 /** The horizontal padding of a `CandidateTile`, in points. */
 const TILE_PADDING = 6;
-const CONTENT_STYLE = { paddingHorizontal: sizes.gutter - TILE_PADDING, paddingTop: 6 };
+const CONTENT_STYLE = { paddingHorizontal: sizes.gutter - TILE_PADDING };
 
 interface CandidateGridProps {
   project: Project;
