@@ -60,7 +60,7 @@ test('take options and deletion', async ({ app, page }) => {
   });
   await app.launch({ url, projects: [project] });
 
-  // Chromium turns the release of a held touch into a click on the sheet's backdrop, so the mouse holds the tile.
+  // Chromium turns the release of a held touch into a click on the opened sheet, so the mouse holds the tile.
   await page.getByRole('button', { name: /^Take H4,/ }).hover();
   await page.mouse.down();
   await expect(page.getByRole('dialog', { name: 'Hook · Take 4' })).toBeVisible();

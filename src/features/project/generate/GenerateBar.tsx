@@ -10,6 +10,7 @@ import { Button } from '@/components/Button';
 import { playImpactHaptic } from '@/components/haptics';
 import { Hint } from '@/components/Hint';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
 import { getMaxBatchSize } from '@/domain/batches';
 import { PRESET_BATCH_SIZES } from '@/domain/limits';
 import type { Project } from '@/domain/model';
@@ -21,7 +22,6 @@ import { selectIsPro } from '@/store/selectors';
 import { generateBatch } from '@/workflows/batches';
 
 import type { CombinationCounts } from '../combinationCounts';
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { BatchSizeSheet } from './BatchSizeSheet';
 import { findGenerateHint } from './generateHint';
 import { SamplingPicker } from './SamplingPicker';

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { mergeClassNames } from '@/components/mergeClassNames';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
 import { countFreeExportsLeft } from '@/domain/allowance';
 import { FREE_EXPORT_LIMIT } from '@/domain/limits';
 import type { Project } from '@/domain/model';
@@ -15,8 +16,6 @@ import { usePaywall } from '@/features/paywall/usePaywall';
 import { useAppState } from '@/features/runtime/useAppState';
 import { selectIsPro } from '@/store/selectors';
 import { colors } from '@/theme/colors';
-
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 export function ExportAllowance({ project }: { project: Project }): ReactElement {
   const isPro = useAppState(selectIsPro);

@@ -14,17 +14,17 @@ it.each([
     takeCount: 5,
     width: 320,
     fontScale: 1,
-    expected: 61,
+    expected: 57,
   },
-  { behaviour: 'widens for a longer take code', takeCount: 100, width: 390, fontScale: 1, expected: 74 },
+  { behaviour: 'widens for a longer take code', takeCount: 12, width: 320, fontScale: 1, expected: 62 },
   {
     behaviour: 'widens a tile that would end at the window edge',
-    takeCount: 12,
+    takeCount: 100,
     width: 390,
     fontScale: 1,
     expected: 72,
   },
-  { behaviour: 'widens for large text', takeCount: 5, width: 390, fontScale: 2, expected: 72 },
+  { behaviour: 'widens for large text', takeCount: 5, width: 390, fontScale: 2, expected: 65 },
   { behaviour: 'stops growing on a wide screen', takeCount: 5, width: 800, fontScale: 1, expected: 104 },
 ])('$behaviour', ({ takeCount, width, fontScale, expected }) => {
   const project = createTestProject({ takeCounts: [takeCount] });

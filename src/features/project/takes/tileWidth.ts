@@ -13,7 +13,7 @@ const MAX_EDGE_TILE_FRACTION = 0.65;
 export const TILE_GAP = 8;
 const MAX_FITTED_WIDTH = 104;
 const LABEL_CHARACTER_WIDTH = 6.6;
-const LABEL_SPACING = 21;
+const LABEL_SPACING = 15;
 
 function getLongestLabelLength(project: Project): number {
   const labels = project.parts.flatMap((part) =>
