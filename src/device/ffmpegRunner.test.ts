@@ -46,11 +46,18 @@ afterEach(async () => {
 });
 
 describe('execution', () => {
-  it('passes each argument unchanged', async () => {
+  it('passes a path with spaces, quotes and percent signs unchanged', async () => {
     deviceFfmpegRunner.runFfmpeg(['-i', "/a b/it's 100%.mov"]);
     await finishSession(1);
 
     expect(ffmpegRunnerModule.createFfmpegSession).toHaveBeenCalledWith(['-i', "/a b/it's 100%.mov"]);
+  });
+
+  it("omits -nostats, which disables FFmpegKit's throttling of progress events", async () => {
+    deviceFfmpegRunner.runFfmpeg(['-nostdin', '-nostats', '-y']);
+    await finishSession(1);
+
+    expect(ffmpegRunnerModule.createFfmpegSession).toHaveBeenCalledWith(['-nostdin', '-y']);
   });
 
   it('resolves a failed run with its exit code and log', async () => {

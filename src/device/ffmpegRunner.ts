@@ -1,3 +1,5 @@
+import { without } from 'es-toolkit';
+
 import type { FfmpegRunner, FfmpegRunOptions } from '@/services/ffmpegRunner';
 
 import { ffmpegRunnerModule, type SessionResult } from '../../modules/ffmpeg-runner';
@@ -6,6 +8,11 @@ import { ffmpegRunnerModule, type SessionResult } from '../../modules/ffmpeg-run
 const CANCELLED_EXIT_CODE = 255;
 
 let activeRunCount = 0;
+
+function createFfmpegSession(commandArguments: readonly string[]): Promise<number> {
+  // With `-nostats`, FFmpegKit emits a progress event for every packet instead of every 500 ms.
+  return ffmpegRunnerModule.createFfmpegSession(without(commandArguments, '-nostats'));
+}
 
 async function executeSession(
   sessionId: number,
@@ -48,8 +55,7 @@ async function runSession(
 }
 
 export const deviceFfmpegRunner: FfmpegRunner = {
-  runFfmpeg: (commandArguments, options) =>
-    runSession(() => ffmpegRunnerModule.createFfmpegSession(commandArguments), options),
+  runFfmpeg: (commandArguments, options) => runSession(() => createFfmpegSession(commandArguments), options),
   runFfprobe: (commandArguments, options) =>
     runSession(() => ffmpegRunnerModule.createFfprobeSession(commandArguments), options),
 };
