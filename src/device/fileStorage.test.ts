@@ -24,10 +24,13 @@ jest.mock('expo-file-system', () => {
     },
     File: class {
       constructor(uri) {
-        this.url = new URL(uri);
+        this.url = new URL(uri.replace('content://provider', `${sandboxUri}/Provider`));
       }
       text() {
         return fs.promises.readFile(this.url, 'utf8');
+      }
+      copy(destination) {
+        return fs.promises.copyFile(this.url, destination.url);
       }
       async move(destination, options) {
         if (fs.existsSync(destination.url) && !options?.overwrite)
@@ -104,6 +107,22 @@ it("leaves no copy in the picker's cache after an import", async () => {
   await deviceFileStorage.importFile(pathToFileURL(pickedPath).href, 'documents/video.mov');
 
   expect(existsSync(pickedPath)).toBe(false);
+});
+
+it('imports a content URI into a missing directory', async () => {
+  await createFile('Provider/document/1', 'video');
+
+  await deviceFileStorage.importFile('content://provider/document/1', 'documents/takes/1/video.mp4');
+
+  expect(await deviceFileStorage.readText('documents/takes/1/video.mp4')).toBe('video');
+});
+
+it("keeps the user's original after importing its content URI", async () => {
+  const originalPath = await createFile('Provider/document/1');
+
+  await deviceFileStorage.importFile('content://provider/document/1', 'documents/video.mp4');
+
+  expect(existsSync(originalPath)).toBe(true);
 });
 
 it('replaces the destination of a move', async () => {

@@ -45,6 +45,20 @@ async function moveFromUri(sourceUri: string, destination: SandboxPath): Promise
   await new File(sourceUri).move(new File(destinationUri), { overwrite: true });
 }
 
+/** For a file without a video MIME type, Android's picker returns the `content://` URI of the user's original. */
+export function isPickerCopy(uri: string): boolean {
+  return uri.startsWith('file://');
+}
+
+async function importFile(sourceUri: string, destination: SandboxPath): Promise<void> {
+  // Moving needs no additional space.
+  if (isPickerCopy(sourceUri)) return moveFromUri(sourceUri, destination);
+
+  const destinationUri = getUri(destination);
+  await createParentDirectory(destinationUri);
+  await new File(sourceUri).copy(new File(destinationUri), { overwrite: true });
+}
+
 function deletePath(path: SandboxPath): Promise<void> {
   return deleteAsync(getUri(path), { idempotent: true });
 }
@@ -81,8 +95,7 @@ async function listFiles(directory: SandboxPath): Promise<StoredFile[]> {
 export const deviceFileStorage: FileStorage = {
   getUri,
   getAbsolutePath: (path) => decodeURIComponent(getUri(path).slice('file://'.length)),
-  // The picker's file is already a copy, and moving it needs no additional space.
-  importFile: moveFromUri,
+  importFile,
   hasFile,
   listFiles,
   readText: (path) => new File(getUri(path)).text(),

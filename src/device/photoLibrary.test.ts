@@ -89,6 +89,12 @@ describe('picker', () => {
     expect(deleteAsync).toHaveBeenCalledWith('file:///Caches/ImagePicker/1.mov', { idempotent: true });
   });
 
+  it("does not delete a released content URI, which is the user's original", async () => {
+    await devicePhotoLibrary.releasePickedVideo({ uri: 'content://provider/document/1', name: 'Video 1' });
+
+    expect(deleteAsync).not.toHaveBeenCalled();
+  });
+
   it('deletes its cache directory when all videos are released', async () => {
     await devicePhotoLibrary.releaseAllPickedVideos();
 

@@ -5,7 +5,7 @@ import { Asset, getPermissionsAsync, requestPermissionsAsync } from 'expo-media-
 import type { SandboxPath } from '@/domain/sandboxPaths';
 import type { PhotoLibrary, PhotoPermission, PickedVideo } from '@/services/photoLibrary';
 
-import { deviceFileStorage } from './fileStorage';
+import { deviceFileStorage, isPickerCopy } from './fileStorage';
 
 /** Where expo-image-picker writes its copies on both platforms. */
 const PICKER_CACHE_DIRECTORY = 'cache/ImagePicker';
@@ -29,6 +29,10 @@ async function pickVideos(): Promise<PickedVideo[]> {
   return result.assets.map(({ uri, fileName }, index) => ({ uri, name: fileName ?? `Video ${index + 1}` }));
 }
 
+async function releasePickedVideo({ uri }: PickedVideo): Promise<void> {
+  if (isPickerCopy(uri)) await deleteAsync(uri, { idempotent: true });
+}
+
 async function saveVideo(path: SandboxPath): Promise<void> {
   await Asset.create(deviceFileStorage.getUri(path));
 }
@@ -37,7 +41,7 @@ export const devicePhotoLibrary: PhotoLibrary = {
   requestPermission: async () => toPhotoPermission(await requestPermissionsAsync(WRITE_ONLY)),
   getPermission: async () => toPhotoPermission(await getPermissionsAsync(WRITE_ONLY)),
   pickVideos,
-  releasePickedVideo: (video) => deleteAsync(video.uri, { idempotent: true }),
+  releasePickedVideo,
   releaseAllPickedVideos: () => deviceFileStorage.deleteDirectory(PICKER_CACHE_DIRECTORY),
   saveVideo,
 };
