@@ -22,7 +22,7 @@ interface DevServerOptions {
   hasFfmpeg: boolean;
 }
 
-export interface DevServer {
+interface DevServer {
   port: number;
   /** Closes every connection, which stops the running FFmpeg processes. */
   close(): Promise<void>;

@@ -6,7 +6,7 @@ import type { AppLifecycle, LifecycleState } from '@/services/appLifecycle';
 
 import { logError } from './logError';
 
-function subscribe(listener: (state: LifecycleState) => void): () => void {
+function subscribeToLifecycle(listener: (state: LifecycleState) => void): () => void {
   let previousState: LifecycleState = AppState.currentState === 'background' ? 'background' : 'foreground';
   const subscription = AppState.addEventListener('change', (status) => {
     // iOS reports `inactive` under system dialogs and in the app switcher, where encoding continues.
@@ -19,25 +19,25 @@ function subscribe(listener: (state: LifecycleState) => void): () => void {
   return () => subscription.remove();
 }
 
-async function holdWakeLockUntil(released: Promise<void>): Promise<void> {
+async function holdWakeLockUntil(releasePromise: Promise<void>): Promise<void> {
   // expo-keep-awake keeps the screen on while any tag is active.
   const tag = randomUUID();
   await activateKeepAwakeAsync(tag);
-  await released;
+  await releasePromise;
   await deactivateKeepAwake(tag);
 }
 
 function acquireWakeLock(): () => void {
-  let release: () => void;
-  const released = new Promise<void>((resolve) => {
-    release = resolve;
+  let resolveRelease: () => void;
+  const releasePromise = new Promise<void>((resolve) => {
+    resolveRelease = resolve;
   });
-  holdWakeLockUntil(released).catch((error: unknown) => logError('The wake lock failed', error));
-  return () => release();
+  holdWakeLockUntil(releasePromise).catch((error: unknown) => logError('The wake lock failed', error));
+  return () => resolveRelease();
 }
 
 export const deviceAppLifecycle: AppLifecycle = {
   interruptsEncodingInBackground: Platform.OS === 'ios',
-  subscribe,
+  subscribe: subscribeToLifecycle,
   acquireWakeLock,
 };

@@ -16,7 +16,7 @@ function parseCount(text: string): number | undefined {
   }
   const [, digits = '', suffix = ''] = ABBREVIATED_NUMBER_PATTERN.exec(text) ?? [];
   const multiplier = MULTIPLIERS[suffix];
-  return multiplier && Math.round(Number(digits.replace(',', '.')) * multiplier);
+  return multiplier === undefined ? undefined : Math.round(Number(digits.replace(',', '.')) * multiplier);
 }
 
 /** Parses a count of views or sales as platforms display it. Empty text is `null`, meaning not entered. */

@@ -1,4 +1,4 @@
-import { getExportedCombinations, getTakesById } from './combinations';
+import { getCombinationTakes, getExportedCombinations } from './combinations';
 import type { Combination, ExportRecord, Project, Take } from './model';
 import { indexById } from './records';
 
@@ -13,13 +13,12 @@ export interface HistoryEntry {
 /** Returns the finished exports, newest first. */
 export function getExportHistory(project: Project): HistoryEntry[] {
   const combinationsById = indexById(getExportedCombinations(project));
-  const takesById = getTakesById(project);
   const entries = project.exports.flatMap((record) => {
     const combination = combinationsById.get(record.combinationId);
     if (!combination) {
       return [];
     }
-    const takes = combination.takeIds.flatMap((takeId) => takesById.get(takeId) ?? []);
+    const takes = getCombinationTakes(project, combination);
     return { record, combination, takes, isSourceRemoved: takes.length < combination.takeIds.length };
   });
   return entries.reverse();

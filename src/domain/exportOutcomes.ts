@@ -3,7 +3,7 @@ import { findJobExport } from './exportJobs';
 import type { ExportErrorCode, ExportJob, ExportRecord, Project } from './model';
 import { updateRecord } from './records';
 
-export function updateJob(project: Project, jobId: string, changes: Partial<ExportJob>): Project {
+export function updateExportJob(project: Project, jobId: string, changes: Partial<ExportJob>): Project {
   return { ...project, exportJobs: updateRecord(project.exportJobs, jobId, changes) };
 }
 
@@ -14,7 +14,7 @@ export function updateExport(project: Project, exportId: string, changes: Partia
 /** Counts the export record of `job` as final. */
 export function completeJob(project: Project, job: ExportJob): Project {
   return {
-    ...updateJob(project, job.id, { status: 'completed', errorCode: null, renderedFileUri: null }),
+    ...updateExportJob(project, job.id, { status: 'completed', errorCode: null, renderedFileUri: null }),
     combinations: updateRecord(project.combinations, job.combinationId, { status: 'exported' }),
     freeExportsUsed: project.freeExportsUsed + (findJobExport(project, job)?.usedFreeAllowance ? 1 : 0),
   };
@@ -27,7 +27,7 @@ export function failJob(project: Project, job: ExportJob, errorCode: ExportError
     return project;
   }
   return removeInvalidCombinations({
-    ...updateJob(project, job.id, { status: 'failed', errorCode }),
+    ...updateExportJob(project, job.id, { status: 'failed', errorCode }),
     combinations: updateRecord(project.combinations, job.combinationId, { status: 'failed' }),
     exports: project.exports.filter(({ combinationId }) => combinationId !== job.combinationId),
   });

@@ -21,12 +21,15 @@ export function getRenderedVideoPaths(project: Pick<Project, 'exports' | 'export
 export function getReleasedPaths(oldProject: Project, newProject: Project | undefined): ProjectPaths {
   const { takes = [], exports: exportRecords = [], exportJobs = [] } = newProject ?? {};
   const { removed, added } = diffRecords(oldProject.takes, takes);
-  const [oldPaths, newPaths] = [getTakePaths(removed), getTakePaths(added)];
-  // A job and its export record refer to the same file for a while, and either can outlast the other.
-  const videoPaths = getRenderedVideoPaths({
+  const oldPaths = getTakePaths(removed);
+  const newPaths = getTakePaths(added);
+  const removedVideoPaths = getRenderedVideoPaths({
     exports: diffRecords(oldProject.exports, exportRecords).removed,
     exportJobs: diffRecords(oldProject.exportJobs, exportJobs).removed,
-  }).filter(
+  });
+  // A job and its export record refer to the same file for a while, and either can outlast the other.
+  // That record is recent, so `findLast` avoids scanning the history.
+  const videoPaths = removedVideoPaths.filter(
     (path) =>
       !exportJobs.some(({ renderedFileUri }) => renderedFileUri === path) &&
       !exportRecords.findLast(({ outputUri }) => outputUri === path),

@@ -4,7 +4,7 @@ import type { TrimRange } from './model';
 /** The duration of the audio that one RMS level covers. */
 export const LEVEL_WINDOW_MS = 20;
 /** A window whose RMS level in dBFS is below this value is silent. */
-export const SILENCE_THRESHOLD_DB = -40;
+const SILENCE_THRESHOLD_DB = -40;
 const PADDING_MS = 80;
 
 export function isAudible(levelDb: number): boolean {

@@ -6,7 +6,7 @@ const SEGMENT_AUDIO_BITRATE = AUDIO_SAMPLE_RATE * 2 * 32;
 /** An output exists in the sandbox and in the photo library. */
 const COPIES_PER_OUTPUT = 2;
 
-export interface ExportWorkload {
+interface ExportWorkload {
   /** Total duration of the distinct clips that have no cached segment. */
   uncachedDurationMs: number;
   /** Total duration of the videos. */

@@ -1,4 +1,5 @@
 import type { Clip, Part, Project, Take } from './model';
+import { getTrimRange } from './trims';
 
 export function getPartTakes(project: Project, partId: string): Take[] {
   return project.takes.filter((take) => take.partId === partId);
@@ -15,7 +16,7 @@ export function getTakeCode(part: Pick<Part, 'code'>, take: Pick<Take, 'index'>)
 }
 
 export function getTakeClip(take: Take): Clip {
-  return { takeId: take.id, fileUri: take.fileUri, startMs: take.trimStartMs, endMs: take.trimEndMs };
+  return { takeId: take.id, fileUri: take.fileUri, ...getTrimRange(take) };
 }
 
 /** Returns `H` for `H2`. */

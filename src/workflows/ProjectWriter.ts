@@ -69,8 +69,9 @@ export class ProjectWriter {
     return this.saveQueue.add(async () => {
       const releasedCount = this.releasedPaths.length;
       const isSaved = await this.writeProjects();
-      if (this.store.getState().hasSaveError === isSaved) {
-        this.store.setState({ hasSaveError: !isSaved });
+      const hasSaveError = !isSaved;
+      if (hasSaveError !== this.store.getState().hasSaveError) {
+        this.store.setState({ hasSaveError });
       }
       if (isSaved) {
         void this.deletePaths(this.releasedPaths.splice(0, releasedCount));

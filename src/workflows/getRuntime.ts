@@ -29,7 +29,7 @@ function createRuntime(services: Services): Runtime {
     store,
     projectWriter: new ProjectWriter(services, store),
     // `launchApp` starts this queue once it has deleted the files that no take refers to.
-    importAnalysisQueue: new PQueue({ concurrency: IMPORT_CONCURRENCY, autoStart: false }),
+    takeFileQueue: new PQueue({ concurrency: IMPORT_CONCURRENCY, autoStart: false }),
     importCommitQueue: new PQueue({ concurrency: 1 }),
     sharedAtMsByPath: new Map(),
     photoSavesByPath: new Map(),

@@ -39,5 +39,5 @@ export async function launchApp(runtime: Runtime): Promise<void> {
   if (hasStoredData) {
     await Promise.all([projectWriter.saveChanges(), deleteUnreferencedFiles(runtime)]);
   }
-  runtime.importAnalysisQueue.start();
+  runtime.takeFileQueue.start();
 }

@@ -13,7 +13,7 @@ export interface Runtime {
   readonly store: AppStore;
   readonly projectWriter: ProjectWriter;
   /** Writes into take directories, several tasks at a time: picked videos and replacement thumbnails. */
-  readonly importAnalysisQueue: PQueue;
+  readonly takeFileQueue: PQueue;
   /** Adds analysed videos to their parts one at a time, in selection order. */
   readonly importCommitQueue: PQueue;
   readonly sharedAtMsByPath: Map<SandboxPath, number>;

@@ -57,7 +57,7 @@ function changeTrim(
   }));
   if (!isWithinTrim(take, take.thumbnailTimeMs)) {
     // The priority puts the thumbnail ahead of waiting imports.
-    void runtime.importAnalysisQueue.add(() => replaceThumbnail(runtime, projectId, take), { priority: 1 });
+    void runtime.takeFileQueue.add(() => replaceThumbnail(runtime, projectId, take), { priority: 1 });
   }
 }
 

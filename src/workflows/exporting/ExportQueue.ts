@@ -1,5 +1,5 @@
 import { getJobsOverAllowance } from '@/domain/allowance';
-import { failJob, updateJob } from '@/domain/exportOutcomes';
+import { failJob, updateExportJob } from '@/domain/exportOutcomes';
 import { cancelJobs } from '@/domain/exportQueueing';
 import type { ExportErrorCode } from '@/domain/model';
 import { hasQueueInputChanged, selectIsPro, selectRunnableEntries, type QueueEntry } from '@/store/selectors';
@@ -80,7 +80,9 @@ export class ExportQueue {
       return;
     }
 
-    projectWriter.updateProject(project.id, (current) => updateJob(current, job.id, { status: 'running' }));
+    projectWriter.updateProject(project.id, (current) =>
+      updateExportJob(current, job.id, { status: 'running' }),
+    );
     const render = this.renderer.ensureRender(entry);
     const errorCode = await finishJob(this.runtime, { ...entry, render, usesFreeAllowance: !isPro });
     if (errorCode) {

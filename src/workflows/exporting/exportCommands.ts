@@ -22,8 +22,7 @@ export type ExportRefusal =
   | { status: 'no-candidates' | 'limit-reached' | 'encoder-unsupported' | 'failed' }
   | ({ status: 'low-storage' } & StorageShortage);
 
-/** `blockedCount` candidates stay in the batch because of the free limit. */
-export type ExportStartResult = { status: 'queued'; blockedCount: number } | ExportRefusal;
+export type ExportStartResult = { status: 'queued' } | ExportRefusal;
 
 /** "Export all": queues as many candidates as the allowance permits. Never rejects. */
 export async function exportCandidates(runtime: Runtime, projectId: string): Promise<ExportStartResult> {
@@ -40,19 +39,12 @@ export async function exportCandidates(runtime: Runtime, projectId: string): Pro
     return { status: 'failed' };
   }
 
-  let blockedCount = 0;
-  projectWriter.editProject(projectId, (project) => {
-    const changedProject = queueCandidates(
-      project,
-      selectQueueContext(store.getState()),
-      services.generators,
-    );
-    blockedCount = getCandidates(changedProject).length;
-    return changedProject;
-  });
+  projectWriter.editProject(projectId, (project) =>
+    queueCandidates(project, selectQueueContext(store.getState()), services.generators),
+  );
   resumeExports(runtime, projectId);
   removeEarlierBatches(runtime, projectId);
-  return { status: 'queued', blockedCount };
+  return { status: 'queued' };
 }
 
 export function retryExport(runtime: Runtime, projectId: string, jobId: string): RetryRefusal | 'queued' {

@@ -1,4 +1,4 @@
-import { completeJob, updateJob } from '@/domain/exportOutcomes';
+import { completeJob, updateExportJob } from '@/domain/exportOutcomes';
 import type { ExportErrorCode, ExportRecord } from '@/domain/model';
 import { getRecord } from '@/domain/records';
 import { getFileName, type SandboxPath } from '@/domain/sandboxPaths';
@@ -10,7 +10,7 @@ import type { Runtime } from '../runtime';
 import { confirmSave, findUnusedExportPath } from './exportFiles';
 import type { JobRender } from './JobRenderer';
 
-export interface RunningJob extends QueueEntry {
+interface RunningJob extends QueueEntry {
   render: JobRender;
   usesFreeAllowance: boolean;
 }
@@ -65,7 +65,7 @@ async function storeRenderedFile(
     throw new Error(`Job ${job.id} was aborted`);
   }
   runtime.projectWriter.updateProject(project.id, (current) =>
-    updateJob(current, job.id, { renderedFileUri }),
+    updateExportJob(current, job.id, { renderedFileUri }),
   );
   return renderedFileUri;
 }

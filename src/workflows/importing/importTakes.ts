@@ -17,7 +17,7 @@ export type ImportResult =
   | { status: 'part-deleted' };
 
 /** `picked` includes a cancelled picker. */
-export type PickResult = 'picked' | 'no-space' | 'failed';
+type PickResult = 'picked' | 'no-space' | 'failed';
 
 /** Opens the picker and starts importing the selection. Resolves when the picker has closed. */
 export async function pickTakes(runtime: Runtime, part: Part): Promise<PickResult> {
@@ -83,7 +83,7 @@ function queueImport(
   takeId: string,
 ): Promise<ImportResult> {
   addImportProgress(runtime.store, part.id, { totalCount: 1 });
-  const analysis = runtime.importAnalysisQueue.add(async () =>
+  const analysis = runtime.takeFileQueue.add(async () =>
     hasPart(runtime.store.getState(), part) ? analyzeVideo(runtime.services, video, takeId) : null,
   );
   return runtime.importCommitQueue.add(async () => {
