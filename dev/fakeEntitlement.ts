@@ -7,9 +7,9 @@ import {
   type SubscriptionOffer,
 } from '@/services/entitlementService';
 
-import { MethodControl } from './methodControl';
+import { MethodControl } from './MethodControl';
 
-const OFFER: SubscriptionOffer = { productId: 'takemix.pro.monthly', localizedPrice: '$4.99' };
+const OFFER: SubscriptionOffer = { productId: 'takemix_pro_monthly', localizedPrice: '$4.99' };
 
 export type StoreResult = 'success' | BillingErrorCode;
 

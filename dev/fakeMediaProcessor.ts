@@ -9,7 +9,8 @@ import {
   type SilenceAnalysis,
 } from '@/services/mediaProcessor';
 
-import { assertNotAborted, MethodControl } from './methodControl';
+import { assertNotAborted } from './cancellation';
+import { MethodControl } from './MethodControl';
 
 const DEFAULT_MEDIA_INFO: MediaInfo = { durationMs: 4500, width: 1080, height: 1920, hasAudio: true };
 
@@ -37,7 +38,6 @@ export interface FakeMediaProcessor extends MediaProcessor {
     getEncoderSupport: MethodControl<VideoSettings>;
   };
   setMediaInfo(overrides: Partial<MediaInfo>): void;
-  setSilenceAnalysis(overrides: Partial<SilenceAnalysis>): void;
   /** Settings that match every field of one of `patterns` cannot be encoded. */
   setUnsupportedSettings(patterns: readonly Partial<VideoSettings>[]): void;
   setDelayMs(delayMs: number): void;
@@ -71,7 +71,6 @@ export function createFakeMediaProcessor({
     getEncoderSupport: new MethodControl(),
   };
   let mediaInfo = DEFAULT_MEDIA_INFO;
-  let silenceAnalysis = DEFAULT_SILENCE_ANALYSIS;
   let unsupportedSettings: readonly Partial<VideoSettings>[] = [];
 
   async function assertSourceExists(source: SandboxPath): Promise<void> {
@@ -117,7 +116,7 @@ export function createFakeMediaProcessor({
     async detectSilence(source, signal) {
       await controls.detectSilence.handleCall(source, signal);
       await assertSourceExists(source);
-      return silenceAnalysis;
+      return DEFAULT_SILENCE_ANALYSIS;
     },
     async thumbnail(source, timeMs, signal) {
       await controls.thumbnail.handleCall({ source, timeMs }, signal);
@@ -145,9 +144,6 @@ export function createFakeMediaProcessor({
 
     setMediaInfo: (overrides) => {
       mediaInfo = { ...DEFAULT_MEDIA_INFO, ...overrides };
-    },
-    setSilenceAnalysis: (overrides) => {
-      silenceAnalysis = { ...DEFAULT_SILENCE_ANALYSIS, ...overrides };
     },
     setUnsupportedSettings: (patterns) => {
       unsupportedSettings = patterns;

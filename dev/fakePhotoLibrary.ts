@@ -2,7 +2,7 @@ import { getFileName, type SandboxPath } from '@/domain/sandboxPaths';
 import type { FileStorage } from '@/services/fileStorage';
 import type { PhotoLibrary, PhotoPermission, PickedVideo } from '@/services/photoLibrary';
 
-import { MethodControl } from './methodControl';
+import { MethodControl } from './MethodControl';
 
 export interface FakePhotoLibrary extends PhotoLibrary {
   readonly controls: {

@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import type { Services } from '@/services/services';
 
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './fakeAppLifecycle';
@@ -7,7 +9,7 @@ import { createFakePhotoLibrary, type FakePhotoLibrary } from './fakePhotoLibrar
 import { createFakeShareSheet, type FakeShareSheet } from './fakeShareSheet';
 import { createMemoryFileStorage, type MemoryFileStorage } from './memoryFileStorage';
 import { createMemoryKeyValueStorage, type MemoryKeyValueStorage } from './memoryKeyValueStorage';
-import { MethodControl } from './methodControl';
+import { MethodControl } from './MethodControl';
 import { createSeededGenerators, type SeededGenerators } from './seededGenerators';
 
 const DEFAULT_SEED = 2026;
@@ -22,7 +24,6 @@ export interface FakeServices extends Services {
   photoLibrary: FakePhotoLibrary;
   shareSheet: FakeShareSheet;
   controls: { openSystemSettings: MethodControl };
-  loggedErrors: { message: string; error: unknown }[];
 }
 
 interface FakeServicesOptions {
@@ -38,7 +39,6 @@ export function createFakeServices({
   const generators = createSeededGenerators(seed);
   const fileStorage = createMemoryFileStorage();
   const controls = { openSystemSettings: new MethodControl() };
-  const loggedErrors: FakeServices['loggedErrors'] = [];
 
   return {
     appLifecycle: createFakeAppLifecycle(platform),
@@ -50,8 +50,7 @@ export function createFakeServices({
     photoLibrary: createFakePhotoLibrary(fileStorage),
     shareSheet: createFakeShareSheet(),
     openSystemSettings: () => controls.openSystemSettings.handleCall(),
-    logError: (message, error) => loggedErrors.push({ message, error }),
+    logError: noop,
     controls,
-    loggedErrors,
   };
 }

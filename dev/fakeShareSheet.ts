@@ -1,7 +1,7 @@
 import type { SandboxPath } from '@/domain/sandboxPaths';
 import type { SharedMimeType, ShareSheet } from '@/services/shareSheet';
 
-import { MethodControl } from './methodControl';
+import { MethodControl } from './MethodControl';
 
 export interface FakeShareSheet extends ShareSheet {
   readonly controls: {

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
-import { MethodControl } from './methodControl';
+import { MethodControl } from './MethodControl';
 
 export interface MemoryKeyValueStorage extends KeyValueStorage {
   readonly items: Map<string, string>;

@@ -3,8 +3,8 @@ import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { MediaError, type MediaProcessor } from '@/services/mediaProcessor';
 import type { Services } from '@/services/services';
 
+import { assertNotAborted, waitForCallback } from '../cancellation';
 import { matchesAnySettings } from '../fakeMediaProcessor';
-import { assertNotAborted, waitForCallback } from '../methodControl';
 import { devSettings, updateDevSettings, type OutcomesKey } from './devSettings';
 import { subscribeToStorage } from './storedValue';
 

@@ -39,10 +39,9 @@ export class TouchDriver {
     this.session = session;
   }
 
-  /** Moves by `offset` and releases at rest. `holdMs` precedes the move, for drags that start with a long press. */
-  async dragBy(target: Target, offset: Partial<Point>, { holdMs = 0 } = {}) {
+  /** Moves by `offset` and releases at rest. */
+  async dragBy(target: Target, offset: Partial<Point>) {
     await this.startTouch(target);
-    await delay(holdMs);
     await this.moveTouch(offset);
     await delay(REST_DURATION_MS);
     await this.endTouch();

@@ -1,3 +1,5 @@
+import { assertNotAborted, waitForCallback } from './cancellation';
+
 /** Records the calls of one asynchronous method of a fake, and decides when and how they end. */
 export class MethodControl<Call = void> {
   /** Every call so far, including held, failed and aborted ones. */
@@ -9,11 +11,6 @@ export class MethodControl<Call = void> {
   private permanentError: Error | null = null;
   private isHolding = false;
   private readonly resumeCallbacks = new Set<() => void>();
-
-  /** The number of calls that wait for `release` or `releaseNext`. */
-  get heldCallCount(): number {
-    return this.resumeCallbacks.size;
-  }
 
   /** Rejects the next call that ends, held calls included. Repeated use queues the errors. */
   failNext(error: Error): void {
@@ -33,7 +30,7 @@ export class MethodControl<Call = void> {
   /** Resumes the oldest held call. Following calls are still held. */
   releaseNext(): void {
     const [resumeCall] = this.resumeCallbacks;
-    if (!resumeCall) throw new Error('releaseNext requires a held call, but heldCallCount is 0');
+    if (!resumeCall) throw new Error('releaseNext requires a held call');
     resumeCall();
   }
 
@@ -62,26 +59,4 @@ export class MethodControl<Call = void> {
     this.resumeCallbacks.add(callback);
     return () => this.resumeCallbacks.delete(callback);
   };
-}
-
-export function assertNotAborted(signal?: AbortSignal): void {
-  if (signal?.aborted) throw new Error('The call was aborted through its signal');
-}
-
-/** Resolves when `subscribe` invokes its callback or `signal` aborts. `subscribe` returns its cleanup. */
-export function waitForCallback(
-  subscribe: (callback: () => void) => () => void,
-  signal?: AbortSignal,
-): Promise<void> {
-  if (signal?.aborted) return Promise.resolve();
-  return new Promise((resolve) => {
-    const unsubscribe = subscribe(stopWaiting);
-    signal?.addEventListener('abort', stopWaiting);
-
-    function stopWaiting(): void {
-      unsubscribe();
-      signal?.removeEventListener('abort', stopWaiting);
-      resolve();
-    }
-  });
 }
