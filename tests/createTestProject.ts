@@ -31,7 +31,7 @@ const PART_FIELDS = [
   { name: 'End card', code: 'EC' },
 ];
 
-interface TestProjectOptions extends Partial<ProjectRecord> {
+export interface TestProjectOptions extends Partial<ProjectRecord> {
   /** One entry per part: H, D, C, then P, O, U, R, BA, T, Q, G and EC. */
   takeCounts?: number[];
   candidateCodes?: string[];

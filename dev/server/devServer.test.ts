@@ -6,7 +6,7 @@ import {
   PROFILE_PATH,
   startTestDevServer,
   type TestDevServer,
-} from '../../tests/startTestDevServer';
+} from '../../tests/server/testDevServer';
 
 let server: TestDevServer;
 

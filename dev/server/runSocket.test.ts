@@ -1,4 +1,4 @@
-import { startTestDevServer, type TestDevServer } from '../../tests/startTestDevServer';
+import { startTestDevServer, type TestDevServer } from '../../tests/server/testDevServer';
 import { normalizeSeparators } from './directories';
 import { CANCEL_MESSAGE } from './protocol';
 

@@ -7,11 +7,10 @@ import type { Page } from '@playwright/test';
 import type { Project } from '@/domain/model';
 import type { FileStorage } from '@/services/fileStorage';
 
-import { activityLog, devSettings, storedProfileId, type DevSettings } from '../../dev/browser/devSettings';
-import { createFakeServices } from '../../dev/fakeServices';
+import { devSettings, storedProfileId, type DevSettings } from '../../dev/browser/devSettings';
 import { createNodeFileStorage } from '../../dev/node/nodeFileStorage';
 import { DATA_DIRECTORY, getProfileDirectories } from '../../dev/server/directories';
-import { storeProEntitlement, storeProjects } from '../../tests/createTestRuntime';
+import { createStoredServices } from '../../tests/storedData';
 import { writeProjectFiles } from './sampleProject';
 
 const LAUNCH_TIMEOUT_MS = 90_000;
@@ -29,14 +28,12 @@ interface LaunchOptions {
   beforeLaunch?: (fileStorage: FileStorage) => unknown;
 }
 
-async function createStorageItems(projects: readonly Project[], isPro: boolean) {
-  const services = createFakeServices();
-  await storeProjects(services, projects);
-  if (isPro) await storeProEntitlement(services);
+export async function createStorageItems(projects: readonly Project[], isPro: boolean) {
+  const services = await createStoredServices({ projects, isPro });
   return Object.fromEntries(services.keyValueStorage.items);
 }
 
-/** Controls the app's surroundings in one browser profile: storage, stand-ins and the picker. */
+/** Controls the app's environment in one browser profile: storage, stand-ins and the picker. */
 export class AppDriver {
   private readonly page: Page;
   private readonly profileId = randomUUID();
@@ -92,13 +89,6 @@ export class AppDriver {
     const picker = this.page.getByRole('dialog', { name: 'Choose videos' });
     for (const name of fileNames) await picker.getByRole('checkbox', { name }).tap();
     await picker.getByRole('button', { name: 'Add', exact: true }).tap();
-  }
-
-  /** Returns the saves, shares and opened system pages so far. */
-  async getActivities() {
-    return activityLog.parseValue(
-      await this.page.evaluate((key) => localStorage.getItem(key), activityLog.key),
-    );
   }
 
   /** Returns the sorted absolute paths of the files in the photo library directory. */

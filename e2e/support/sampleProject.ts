@@ -6,7 +6,7 @@ import { getAudioLevelsPath, type SandboxPath } from '@/domain/sandboxPaths';
 import type { FileStorage } from '@/services/fileStorage';
 
 import { SAMPLE_FILE_NAMES_BY_PART } from '../../dev/sampleTakes';
-import { createTestProject } from '../../tests/createTestProject';
+import { createTestProject, type TestProjectOptions } from '../../tests/createTestProject';
 import { readSampleAnalysis, sampleStorage } from './sampleAnalyses';
 
 function getPartIndex(project: Project, take: Take) {
@@ -20,7 +20,7 @@ function getTakeSample(project: Project, take: Take) {
 }
 
 /** Returns `createTestProject(options)` with the durations, sizes and silence bounds of the sample takes. */
-export function createSampleProject(options: Parameters<typeof createTestProject>[0] = {}): Project {
+export function createSampleProject(options: TestProjectOptions = {}): Project {
   const project = createTestProject(options);
   const takes = project.takes.map((take) => {
     const sample = getTakeSample(project, take);

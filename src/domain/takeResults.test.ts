@@ -21,10 +21,10 @@ describe('rankTakes', () => {
   });
 
   it.each([
-    ['a count of 0', { isPosted: true, saleCount: 0 }, 1],
-    ['only the other metric', { isPosted: true, viewCount: 500 }, 0],
-    ['a count but no posted mark', { isPosted: false, saleCount: 4 }, 0],
-  ])('decides whether a video with %s counts', (_, results, expectedCount) => {
+    ['counts a video with 0 sales', { isPosted: true, saleCount: 0 }, 1],
+    ['ignores a video that has only the other metric', { isPosted: true, viewCount: 500 }, 0],
+    ['ignores a video that is not marked as posted', { isPosted: false, saleCount: 4 }, 0],
+  ])('%s', (_, results, expectedCount) => {
     const ranking = rankHooks(
       { exportedCodes: ['H1-D1-C1'], exportOverrides: { 'H1-D1-C1': results } },
       'saleCount',

@@ -1,4 +1,5 @@
 import { createTestProject } from '../../tests/createTestProject';
+import { getRecord } from './records';
 import { canSkipTake, clearTakeSelection, pinOnlyTake, setTakeSelection } from './takeSelection';
 
 const project = createTestProject({
@@ -40,10 +41,11 @@ describe('take selection', () => {
     expect(getSelections(clearTakeSelection(project))).toEqual(Array(5).fill('included'));
   });
 
-  it('allows skipping a take unless it is the last usable one of its part', () => {
-    expect([canSkipTake(project, project.takes[0]), canSkipTake(project, project.takes[3])]).toEqual([
-      true,
-      false,
-    ]);
+  it('allows skipping a take whose part has another usable take', () => {
+    expect(canSkipTake(project, getRecord(project.takes, 'project-1-H1'))).toBe(true);
+  });
+
+  it('refuses to skip the last usable take of a part', () => {
+    expect(canSkipTake(project, getRecord(project.takes, 'project-1-D1'))).toBe(false);
   });
 });

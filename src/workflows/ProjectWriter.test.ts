@@ -1,7 +1,9 @@
-import { createExportRuntime } from '../../tests/createExportRuntime';
+import { noop } from 'es-toolkit';
+
 import { createTestProject } from '../../tests/createTestProject';
-import { waitUntilIdle } from '../../tests/createTestRuntime';
-import { relaunchTestRuntime } from '../../tests/relaunchTestRuntime';
+import { createExportRuntime } from '../../tests/workflows/createExportRuntime';
+import { relaunchTestRuntime } from '../../tests/workflows/relaunchTestRuntime';
+import { waitUntilIdle } from '../../tests/workflows/testRuntime';
 import { deleteProject, renameProject } from './projects';
 import { deleteTake } from './takes';
 
@@ -92,7 +94,7 @@ describe('ProjectWriter', () => {
 
   it('persists a change while released files are still being deleted', async () => {
     const { runtime, services } = await createExportRuntime();
-    jest.spyOn(services.fileStorage, 'deleteDirectory').mockReturnValue(new Promise(jest.fn()));
+    jest.spyOn(services.fileStorage, 'deleteDirectory').mockReturnValue(new Promise(noop));
     deleteTake(runtime, 'project-1', 'project-1-H1');
 
     renameProject(runtime, 'project-1', 'Citrus');

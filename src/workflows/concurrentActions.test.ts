@@ -1,7 +1,7 @@
-import { createExportRuntime } from '../../tests/createExportRuntime';
 import { createTestProject } from '../../tests/createTestProject';
-import { waitUntilIdle } from '../../tests/createTestRuntime';
 import { getCodes } from '../../tests/getCodes';
+import { createExportRuntime } from '../../tests/workflows/createExportRuntime';
+import { waitUntilIdle } from '../../tests/workflows/testRuntime';
 import { saveExportToPhotos } from './history';
 import { deleteProject } from './projects';
 import { deleteTake, resetTakeTrim, trimTake } from './takes';

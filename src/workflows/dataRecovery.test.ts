@@ -1,6 +1,6 @@
 import { createFakeServices } from '../../dev/fakeServices';
 import { createMemoryKeyValueStorage } from '../../dev/memoryKeyValueStorage';
-import { launchTestRuntime } from '../../tests/createTestRuntime';
+import { launchTestRuntime } from '../../tests/workflows/testRuntime';
 import { shareStoredData, shareStoredVideos } from './dataRecovery';
 
 async function launchWithUnreadableData() {

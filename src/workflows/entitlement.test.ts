@@ -1,6 +1,6 @@
 import { selectIsPro } from '@/store/selectors';
 
-import { createTestRuntime, launchTestRuntime, waitUntilIdle } from '../../tests/createTestRuntime';
+import { createTestRuntime, launchTestRuntime, waitUntilIdle } from '../../tests/workflows/testRuntime';
 import { purchasePro, refreshEntitlement, restorePurchases } from './entitlement';
 
 describe('the entitlement at launch', () => {
@@ -72,20 +72,35 @@ describe('refreshEntitlement', () => {
 
 describe('purchasePro', () => {
   it.each([
-    ['success', 'subscribed', true],
-    ['cancelled', 'cancelled', false],
-    ['pending', 'pending', false],
-    ['refused', 'refused', false],
-    ['unreachable', 'unreachable', false],
-  ])(
-    'turns the store result %s into %s with isPro %s',
-    async (storeResult, expectedResult, expectedIsPro) => {
+    ['success', 'subscribed'],
+    ['cancelled', 'cancelled'],
+    ['pending', 'pending'],
+    ['refused', 'refused'],
+    ['unreachable', 'unreachable'],
+  ])('reports the store result %s as %s', async (storeResult, expectedResult) => {
+    const { runtime, services } = await createTestRuntime();
+    services.entitlementService.setNextResult(storeResult);
+
+    expect(await purchasePro(runtime)).toBe(expectedResult);
+  });
+
+  it('grants Pro after a successful purchase', async () => {
+    const { runtime, getState } = await createTestRuntime();
+
+    await purchasePro(runtime);
+
+    expect(selectIsPro(getState())).toBe(true);
+  });
+
+  it.each(['cancelled', 'pending', 'refused', 'unreachable'])(
+    'does not grant Pro after the store result %s',
+    async (storeResult) => {
       const { runtime, services, getState } = await createTestRuntime();
       services.entitlementService.setNextResult(storeResult);
 
-      const result = await purchasePro(runtime);
+      await purchasePro(runtime);
 
-      expect([result, selectIsPro(getState())]).toEqual([expectedResult, expectedIsPro]);
+      expect(selectIsPro(getState())).toBe(false);
     },
   );
 

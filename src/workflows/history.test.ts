@@ -1,5 +1,5 @@
 import { createTestProject } from '../../tests/createTestProject';
-import { createTestRuntime } from '../../tests/createTestRuntime';
+import { createTestRuntime } from '../../tests/workflows/testRuntime';
 import { saveExportToPhotos } from './history';
 
 async function createUnsavedExport() {

@@ -1,20 +1,20 @@
 import { createFakeServices } from '../../dev/fakeServices';
-import { createExportRuntime } from '../../tests/createExportRuntime';
 import { createTestProject } from '../../tests/createTestProject';
-import { launchTestRuntime, storeProjects, waitUntilIdle } from '../../tests/createTestRuntime';
+import { createStoredServices } from '../../tests/storedData';
+import { createExportRuntime } from '../../tests/workflows/createExportRuntime';
+import { launchTestRuntime, waitUntilIdle } from '../../tests/workflows/testRuntime';
 import { getRuntime } from './getRuntime';
 import { importTakes } from './importing/importTakes';
 import { launchApp } from './launch';
 import { createProject } from './projects';
 
-async function createStoredServices() {
-  const services = createFakeServices();
+async function createLaunchServices() {
   const project = createTestProject({
     takeCounts: [2],
     exportedCodes: ['H1'],
     exportOverrides: { H1: { saveStatus: 'not-saved' } },
   });
-  await storeProjects(services, [project]);
+  const services = await createStoredServices({ projects: [project] });
   services.fileStorage.addFile('cache/temporary/partial.mp4');
   return services;
 }
@@ -30,7 +30,7 @@ describe.each([
   ['a key of version 2', 'newer-version', (items) => items.set('takemix:v2:projects', '[]')],
 ])('storage with %s', (_, expectedStatus, damageItems) => {
   async function createDamagedServices() {
-    const services = await createStoredServices();
+    const services = await createLaunchServices();
     damageItems(services.keyValueStorage.items);
     return services;
   }
@@ -76,7 +76,7 @@ describe('an empty load', () => {
   });
 
   it('keeps every file', async () => {
-    const services = await createStoredServices();
+    const services = await createLaunchServices();
     const storedPaths = services.fileStorage.getPaths();
     services.keyValueStorage.items.clear();
 
@@ -88,7 +88,7 @@ describe('an empty load', () => {
 
 describe('launchApp', () => {
   it('loads the projects on a second attempt after a failed read', async () => {
-    const services = await createStoredServices();
+    const services = await createLaunchServices();
     services.keyValueStorage.controls.getItem.failAlways(new Error('database is locked'));
     const { getProject, runtime } = await launchTestRuntime(services);
     services.keyValueStorage.controls.getItem.failAlways(null);
@@ -99,7 +99,7 @@ describe('launchApp', () => {
   });
 
   it('loads once when it is called twice', async () => {
-    const services = await createStoredServices();
+    const services = await createLaunchServices();
     const getAllKeys = jest.spyOn(services.keyValueStorage, 'getAllKeys');
 
     await Promise.all([launchApp(getRuntime(services)), launchApp(getRuntime(services))]);
@@ -108,7 +108,7 @@ describe('launchApp', () => {
   });
 
   it('needs no write to open consistent data on a full disk', async () => {
-    const services = await createStoredServices();
+    const services = await createLaunchServices();
     services.keyValueStorage.controls.setItem.failAlways(new Error('database or disk is full'));
 
     const { getState } = await launchTestRuntime(services);

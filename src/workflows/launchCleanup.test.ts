@@ -1,6 +1,8 @@
-import { createFakeServices } from '../../dev/fakeServices';
+import { noop } from 'es-toolkit';
+
 import { createTestProject } from '../../tests/createTestProject';
-import { launchTestRuntime, storeProjects, waitUntilIdle } from '../../tests/createTestRuntime';
+import { createStoredServices } from '../../tests/storedData';
+import { launchTestRuntime, waitUntilIdle } from '../../tests/workflows/testRuntime';
 import { getRuntime } from './getRuntime';
 import { importTakes } from './importing/importTakes';
 import { launchApp } from './launch';
@@ -9,8 +11,7 @@ import { trimTake } from './takes';
 const UNSAVED_PATH = 'documents/exports/glow_H1.mp4';
 const CACHED_PATH = 'cache/renders/exports/glow_H1.mp4';
 
-async function createStoredServices(exportOverrides = {}) {
-  const services = createFakeServices();
+async function createCleanupFixture(exportOverrides = {}) {
   const project = createTestProject({
     name: 'Glow',
     takeCounts: [3],
@@ -19,7 +20,7 @@ async function createStoredServices(exportOverrides = {}) {
     exportOverrides: { H1: exportOverrides, H2: { saveStatus: 'not-saved' } },
     jobOverrides: { H3: { renderedFileUri: 'documents/exports/glow_H3.mp4' } },
   });
-  await storeProjects(services, [project]);
+  const services = await createStoredServices({ projects: [project] });
   services.fileStorage.addFile('cache/renders/segments/project-1-H1/segment.mp4');
   return { project, services };
 }
@@ -33,7 +34,7 @@ describe('launch cleanup', () => {
     ['a rendered video without a job', 'documents/exports/unknown_H1.mp4'],
     ['a cached video of a deleted project', 'cache/renders/exports/unknown_H1.mp4'],
   ])('deletes only %s', async (_, path) => {
-    const { services } = await createStoredServices();
+    const { services } = await createCleanupFixture();
     const referencedPaths = services.fileStorage.getPaths();
     services.fileStorage.addFile(path);
 
@@ -43,7 +44,7 @@ describe('launch cleanup', () => {
   });
 
   it("releases the picker's copies from an earlier process", async () => {
-    const { services } = await createStoredServices();
+    const { services } = await createCleanupFixture();
     services.photoLibrary.unreleasedUris.add('file:///picker/a.mov');
 
     await launchTestRuntime(services);
@@ -52,7 +53,7 @@ describe('launch cleanup', () => {
   });
 
   it('runs the other tasks when one fails', async () => {
-    const { services } = await createStoredServices();
+    const { services } = await createCleanupFixture();
     services.fileStorage.addFile('documents/exports/unknown_H1.mp4');
     jest.spyOn(services.fileStorage, 'deleteDirectory').mockRejectedValue(new Error('EBUSY'));
 
@@ -62,7 +63,7 @@ describe('launch cleanup', () => {
   });
 
   it('confirms a save whose video had already moved to the cache', async () => {
-    const { services } = await createStoredServices({ saveStatus: 'unconfirmed' });
+    const { services } = await createCleanupFixture({ saveStatus: 'unconfirmed' });
     await services.fileStorage.moveFile(UNSAVED_PATH, CACHED_PATH);
 
     const { getProject } = await launchTestRuntime(services);
@@ -71,7 +72,7 @@ describe('launch cleanup', () => {
   });
 
   it('repeats a failed move of a saved video to the cache', async () => {
-    const { services } = await createStoredServices({ outputUri: UNSAVED_PATH });
+    const { services } = await createCleanupFixture({ outputUri: UNSAVED_PATH });
 
     await launchTestRuntime(services);
 
@@ -79,7 +80,7 @@ describe('launch cleanup', () => {
   });
 
   it('keeps every record after a cache purge', async () => {
-    const { project, services } = await createStoredServices();
+    const { project, services } = await createCleanupFixture();
     services.fileStorage.purgeCache();
 
     const { getProject } = await launchTestRuntime(services);
@@ -94,13 +95,11 @@ describe('launch cleanup', () => {
       (runtime, { id, takes }) => trimTake(runtime, id, takes[0].id, { startMs: 0, endMs: 900 }),
     ],
   ])('delays %s while it lists the take files', async (_, startAction) => {
-    const { project, services } = await createStoredServices();
+    const { project, services } = await createCleanupFixture();
     const earlierPaths = services.fileStorage.getPaths();
     jest
       .spyOn(services.fileStorage, 'listFiles')
-      .mockImplementation(async (directory) =>
-        directory === 'documents/takes' ? new Promise(jest.fn()) : [],
-      );
+      .mockImplementation(async (directory) => (directory === 'documents/takes' ? new Promise(noop) : []));
     void launchApp(getRuntime(services));
     await waitUntilIdle();
 

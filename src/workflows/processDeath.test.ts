@@ -1,6 +1,6 @@
-import { createExportRuntime } from '../../tests/createExportRuntime';
-import { waitUntilIdle } from '../../tests/createTestRuntime';
-import { relaunchTestRuntime } from '../../tests/relaunchTestRuntime';
+import { createExportRuntime } from '../../tests/workflows/createExportRuntime';
+import { relaunchTestRuntime } from '../../tests/workflows/relaunchTestRuntime';
+import { waitUntilIdle } from '../../tests/workflows/testRuntime';
 import { resumeExports, retryExport } from './exporting/exportCommands';
 import { importTakes } from './importing/importTakes';
 

@@ -1,5 +1,5 @@
 import { createTestProject } from '../../tests/createTestProject';
-import { createTestRuntime, waitUntilIdle } from '../../tests/createTestRuntime';
+import { createTestRuntime, waitUntilIdle } from '../../tests/workflows/testRuntime';
 import { exportCandidates } from './exporting/exportCommands';
 import { saveExportToPhotos } from './history';
 import { clearRenderCache, enforceRenderCacheLimit, measureStorageUsage } from './renderCache';

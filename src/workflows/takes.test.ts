@@ -1,5 +1,5 @@
 import { createTestProject } from '../../tests/createTestProject';
-import { createTestRuntime, waitUntilIdle } from '../../tests/createTestRuntime';
+import { createTestRuntime, waitUntilIdle } from '../../tests/workflows/testRuntime';
 import { checkTakeFiles, readAudioLevels } from './takeFiles';
 import { deleteTake, trimTake } from './takes';
 

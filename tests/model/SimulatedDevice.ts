@@ -10,7 +10,7 @@ import type { Runtime } from '@/workflows/runtime';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from '../../dev/fakeAppLifecycle';
 import { createFakeServices, type FakeServices } from '../../dev/fakeServices';
 import { createTestProject } from '../createTestProject';
-import { storeProEntitlement, storeProjects } from '../createTestRuntime';
+import { storeProEntitlement, storeProjects } from '../storedData';
 import { CallScheduler } from './CallScheduler';
 import { Oracle, type VideoContent } from './Oracle';
 

@@ -13,7 +13,7 @@ import { resumeExports } from '@/workflows/exporting/exportCommands';
 import { launchApp } from '@/workflows/launch';
 
 import { createSeededGenerators } from '../../dev/seededGenerators';
-import { waitUntilIdle } from '../createTestRuntime';
+import { waitUntilIdle } from '../workflows/testRuntime';
 import { assertIdle, assertInvariants, assertNoOrphanFiles } from './invariants';
 import { SimulatedDevice, type DeviceOptions } from './SimulatedDevice';
 import { clearFaults, SYSTEM_EVENTS } from './systemEvents';
@@ -25,7 +25,7 @@ const hostProcess: NodeJS.Process = runInThisContext('process');
 
 export const ACTIONS = { ...USER_ACTIONS, ...SYSTEM_EVENTS };
 
-export interface Step {
+interface Step {
   action: keyof typeof ACTIONS;
   /** Determines the arguments of the action, and the order and failures of the service calls after it. */
   seed: number;

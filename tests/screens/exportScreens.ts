@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestProject } from '../createTestProject';
+import { createTestProject, type TestProjectOptions } from '../createTestProject';
 import { pressButton } from './pressButton';
-import { renderApp } from './renderApp';
-
-type ProjectOptions = Parameters<typeof createTestProject>[0];
-type AppOptions = Parameters<typeof renderApp>[0];
+import { renderApp, type RenderAppOptions } from './renderApp';
 
 export const THREE_CODES = ['H1-D1-C1', 'H2-D2-C2', 'H3-D3-C3'];
 /** Four exports leave one free export. */
@@ -13,20 +10,20 @@ export const FOUR_EXPORTED_CODES = ['H5-D1-C5', 'H5-D2-C5', 'H5-D3-C5', 'H5-D4-C
 export const FIVE_EXPORTED_CODES = [...FOUR_EXPORTED_CODES, 'H5-D5-C5'];
 
 /** Opens Batch Review. The candidates default to `THREE_CODES`. */
-export function renderReview(projectOptions?: ProjectOptions, appOptions?: AppOptions) {
+export function renderReview(projectOptions?: TestProjectOptions, appOptions?: RenderAppOptions) {
   const project = createTestProject({ candidateCodes: THREE_CODES, ...projectOptions });
   return renderApp({ url: '/project/project-1/review', projects: [project], ...appOptions });
 }
 
 /** Like `renderReview`, then presses "Export all". */
-export async function exportBatch(projectOptions?: ProjectOptions, appOptions?: AppOptions) {
+export async function exportBatch(projectOptions?: TestProjectOptions, appOptions?: RenderAppOptions) {
   const app = await renderReview(projectOptions, appOptions);
   await pressButton('Export all');
   return app;
 }
 
 /** Opens Export Progress on stored jobs. */
-export function renderExportProgress(projectOptions?: ProjectOptions) {
+export function renderExportProgress(projectOptions?: TestProjectOptions) {
   return renderApp({ url: '/project/project-1/export', projects: [createTestProject(projectOptions)] });
 }
 

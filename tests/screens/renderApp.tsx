@@ -2,23 +2,18 @@ import { act, renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 import { Platform } from 'react-native';
 
-import type { Project } from '@/domain/model';
 import { ServicesContext } from '@/services/ServicesContext';
 
 import { createFakeAppLifecycle } from '../../dev/fakeAppLifecycle';
 import { createFakeMediaProcessor } from '../../dev/fakeMediaProcessor';
-import { createFakeServices, type FakeServices } from '../../dev/fakeServices';
-import { storeProEntitlement, storeProjects } from '../createTestRuntime';
+import type { FakeServices } from '../../dev/fakeServices';
+import { createStoredServices, type StoredDataOptions } from '../storedData';
 
 const platform = Platform.OS === 'android' ? 'android' : 'ios';
 
-interface RenderAppOptions {
+export interface RenderAppOptions extends StoredDataOptions {
   url?: string;
-  /** Stored before launch, with placeholder files for their takes and exports. */
-  projects?: readonly Project[];
-  /** Sets both the cached entitlement and the fake store's account. */
-  isPro?: boolean;
-  /** Runs after the state above is stored. */
+  /** Runs after the data is stored. */
   beforeLaunch?: (services: FakeServices) => unknown;
 }
 
@@ -34,7 +29,7 @@ export async function advanceTimers(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-async function launchApp(services: FakeServices, url = '/'): Promise<RenderedApp> {
+async function renderRoutes(services: FakeServices, url = '/'): Promise<RenderedApp> {
   const view = renderRouter('./app', {
     initialUrl: url,
     wrapper: ({ children }: PropsWithChildren) => (
@@ -47,7 +42,7 @@ async function launchApp(services: FakeServices, url = '/'): Promise<RenderedApp
     view.unmount();
     const { fileStorage, generators } = services;
     const mediaProcessor = createFakeMediaProcessor({ fileStorage, createId: generators.createId });
-    return launchApp(
+    return renderRoutes(
       { ...services, mediaProcessor, appLifecycle: createFakeAppLifecycle(platform) },
       nextUrl,
     );
@@ -57,10 +52,8 @@ async function launchApp(services: FakeServices, url = '/'): Promise<RenderedApp
 }
 
 /** Renders the real routes on fake services, and resolves when the launch has finished. */
-export async function renderApp({ url, projects = [], isPro = false, beforeLaunch }: RenderAppOptions = {}) {
-  const services = createFakeServices({ platform });
-  await storeProjects(services, projects);
-  if (isPro) await storeProEntitlement(services);
+export async function renderApp({ url, beforeLaunch, ...storedData }: RenderAppOptions = {}) {
+  const services = await createStoredServices(storedData, platform);
   await beforeLaunch?.(services);
-  return launchApp(services, url);
+  return renderRoutes(services, url);
 }

@@ -1,13 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createTestProject } from '../createTestProject';
-import { renderApp } from './renderApp';
+import { createTestProject, type TestProjectOptions } from '../createTestProject';
+import { renderApp, type RenderAppOptions } from './renderApp';
 
 /** Opens the Project screen of one stored test project. */
-export function renderProjectScreen(
-  projectOptions?: Parameters<typeof createTestProject>[0],
-  appOptions?: Parameters<typeof renderApp>[0],
-) {
+export function renderProjectScreen(projectOptions?: TestProjectOptions, appOptions?: RenderAppOptions) {
   return renderApp({
     url: '/project/project-1',
     projects: [createTestProject(projectOptions)],

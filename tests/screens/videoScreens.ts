@@ -4,7 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import type { ReactTestInstance } from 'react-test-renderer';
 
-import { createTestProject } from '../createTestProject';
+import { createTestProject, type TestProjectOptions } from '../createTestProject';
 import type { MockVideoPlayer } from './expoVideoMock';
 import { advanceTimers, renderApp } from './renderApp';
 
@@ -13,9 +13,7 @@ const RENDER_INTERVAL_MS = 100;
 const TIME_AXIS = { left: 14, width: 682, durationMs: 4500 };
 const TRACK_CENTER_Y = 80;
 
-type ProjectOptions = Parameters<typeof createTestProject>[0];
-
-export function renderTrimEditor(takeCode: string, projectOptions?: ProjectOptions) {
+export function renderTrimEditor(takeCode: string, projectOptions?: TestProjectOptions) {
   return renderApp({
     url: `/project/project-1/trim?takeId=project-1-${takeCode}`,
     projects: [createTestProject({ takeCounts: [3, 1, 1], ...projectOptions })],

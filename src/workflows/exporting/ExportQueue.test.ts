@@ -1,8 +1,8 @@
 import { MediaError } from '@/services/mediaProcessor';
 
-import { createExportRuntime } from '../../../tests/createExportRuntime';
 import { createTestProject } from '../../../tests/createTestProject';
-import { waitUntilIdle } from '../../../tests/createTestRuntime';
+import { createExportRuntime } from '../../../tests/workflows/createExportRuntime';
+import { waitUntilIdle } from '../../../tests/workflows/testRuntime';
 import { deleteProject } from '../projects';
 import { deleteTake } from '../takes';
 import { resumeExports } from './exportCommands';
@@ -101,13 +101,18 @@ describe('ExportQueue', () => {
     expect(app.renderControl.calls.map(({ signal }) => signal.aborted)).toEqual([true, true]);
   });
 
-  it('keeps the screen on until the last job ends', async () => {
+  it('holds a wake lock while a job runs', async () => {
+    const { services } = await startHeldExport();
+
+    expect(services.appLifecycle.getWakeLockCount()).toBe(1);
+  });
+
+  it('releases the wake lock after the last job', async () => {
     const app = await startHeldExport();
-    const countDuringExport = app.services.appLifecycle.getWakeLockCount();
 
     await releaseRenders(app);
 
-    expect([countDuringExport, app.services.appLifecycle.getWakeLockCount()]).toEqual([1, 0]);
+    expect(app.services.appLifecycle.getWakeLockCount()).toBe(0);
   });
 });
 

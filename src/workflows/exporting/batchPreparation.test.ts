@@ -1,5 +1,5 @@
-import { createExportRuntime } from '../../../tests/createExportRuntime';
-import { waitUntilIdle } from '../../../tests/createTestRuntime';
+import { createExportRuntime } from '../../../tests/workflows/createExportRuntime';
+import { waitUntilIdle } from '../../../tests/workflows/testRuntime';
 import { updateExportSettings } from '../projects';
 import { startBatchPreparation } from './batchPreparation';
 

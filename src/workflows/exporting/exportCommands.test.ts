@@ -1,7 +1,7 @@
-import { createExportRuntime } from '../../../tests/createExportRuntime';
 import { createTestProject } from '../../../tests/createTestProject';
-import { waitUntilIdle } from '../../../tests/createTestRuntime';
 import { getCodes } from '../../../tests/getCodes';
+import { createExportRuntime } from '../../../tests/workflows/createExportRuntime';
+import { waitUntilIdle } from '../../../tests/workflows/testRuntime';
 import { refreshEntitlement } from '../entitlement';
 import { updateExportSettings } from '../projects';
 import { trimTake } from '../takes';
@@ -117,12 +117,20 @@ describe('the free limit', () => {
     expect(savedFileNames).toHaveLength(5);
   });
 
-  it('neither limits nor counts Pro exports', async () => {
+  it('does not apply to Pro exports', async () => {
     const { exportAll, getProject } = await createExportRuntime({ candidateCount: 7, isPro: true });
 
     await exportAll();
 
-    expect([getProject().exports.length, getProject().freeExportsUsed]).toEqual([7, 0]);
+    expect(getProject().exports).toHaveLength(7);
+  });
+
+  it('does not count Pro exports', async () => {
+    const { exportAll, getProject } = await createExportRuntime({ candidateCount: 7, isPro: true });
+
+    await exportAll();
+
+    expect(getProject().freeExportsUsed).toBe(0);
   });
 
   it('applies to the queued jobs when Pro ends', async () => {

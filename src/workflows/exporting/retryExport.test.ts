@@ -1,8 +1,8 @@
 import { MediaError } from '@/services/mediaProcessor';
 
-import { createExportRuntime } from '../../../tests/createExportRuntime';
-import { waitUntilIdle } from '../../../tests/createTestRuntime';
 import { getCodes } from '../../../tests/getCodes';
+import { createExportRuntime } from '../../../tests/workflows/createExportRuntime';
+import { waitUntilIdle } from '../../../tests/workflows/testRuntime';
 import { generateBatch } from '../batches';
 import { updateExportSettings } from '../projects';
 import { dismissFailedExports, retryExport } from './exportCommands';
@@ -46,13 +46,22 @@ describe('a failed save', () => {
 });
 
 describe('retryExport', () => {
-  it('saves the rendered file without rendering again', async () => {
-    const { renderControl, retryJob, savedFileNames } = await exportWithFailedSave();
+  it('saves the video under its original file name', async () => {
+    const { retryJob, savedFileNames } = await exportWithFailedSave();
 
     retryJob();
     await waitUntilIdle();
 
-    expect([renderControl.calls.length, savedFileNames]).toEqual([1, ['glow_H1-D1.mp4']]);
+    expect(savedFileNames).toEqual(['glow_H1-D1.mp4']);
+  });
+
+  it('reuses the rendered file', async () => {
+    const { renderControl, retryJob } = await exportWithFailedSave();
+
+    retryJob();
+    await waitUntilIdle();
+
+    expect(renderControl.calls).toHaveLength(1);
   });
 
   it('renders again when the rendered file is missing', async () => {

@@ -1,7 +1,7 @@
 import { MediaError } from '@/services/mediaProcessor';
 
 import { createTestProject } from '../../../tests/createTestProject';
-import { createTestRuntime, waitUntilIdle } from '../../../tests/createTestRuntime';
+import { createTestRuntime, waitUntilIdle } from '../../../tests/workflows/testRuntime';
 import { deletePart } from '../parts';
 import { dismissImportFailures, pickTakes } from './importTakes';
 
@@ -86,7 +86,16 @@ describe('pickTakes', () => {
 
     await pickHooks(app, ['a.mp4']);
 
-    expect([...app.services.fileStorage.getPaths(), ...app.services.photoLibrary.unreleasedUris]).toEqual([]);
+    expect(app.services.fileStorage.getPaths()).toEqual([]);
+  });
+
+  it("releases the picker's copy of a failed import", async () => {
+    const app = await createImportRuntime();
+    app.services.mediaProcessor.controls.thumbnail.failNext(new MediaError('failed', 'no frame'));
+
+    await pickHooks(app, ['a.mp4']);
+
+    expect(app.services.photoLibrary.unreleasedUris.size).toBe(0);
   });
 
   it.each([

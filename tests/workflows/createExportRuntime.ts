@@ -2,8 +2,8 @@ import { range } from 'es-toolkit';
 
 import { exportCandidates } from '@/workflows/exporting/exportCommands';
 
-import { createTestProject } from './createTestProject';
-import { createTestRuntime, waitUntilIdle } from './createTestRuntime';
+import { createTestProject } from '../createTestProject';
+import { createTestRuntime, waitUntilIdle } from './testRuntime';
 
 /** Launches with the project "Glow", whose candidates are H1-D1, H2-D1 and so on. */
 export async function createExportRuntime({

@@ -1,16 +1,18 @@
-import { setImmediate } from 'node:timers/promises';
-
 import type { Project } from '@/domain/model';
 import { getRenderedVideoPaths } from '@/domain/projectFiles';
 import { indexById } from '@/domain/records';
 import { writeCachedEntitlement } from '@/store/persistence/entitlementCache';
 import { ProjectRepository } from '@/store/persistence/ProjectRepository';
-import { getRuntime } from '@/workflows/getRuntime';
-import { launchApp } from '@/workflows/launch';
 import { writeAudioLevels } from '@/workflows/takeFiles';
 
 import { DEFAULT_SILENCE_ANALYSIS } from '../dev/fakeMediaProcessor';
 import { createFakeServices, type FakeServices } from '../dev/fakeServices';
+
+export interface StoredDataOptions {
+  projects?: readonly Project[];
+  /** Sets both the cached entitlement and the fake store's account. */
+  isPro?: boolean;
+}
 
 /** Writes `projects` and placeholders of all their files, as an earlier process would have. */
 export async function storeProjects(services: FakeServices, projects: readonly Project[]) {
@@ -31,35 +33,15 @@ export async function storeProEntitlement(services: FakeServices) {
   await writeCachedEntitlement(services.keyValueStorage, { isPro: true, checkedAt, source: 'store' });
 }
 
-/** The fakes use no timers, so all work that is not held has finished after one macrotask. */
-export async function waitUntilIdle() {
-  await setImmediate();
-}
-
-export async function launchTestRuntime(services: FakeServices) {
-  const runtime = getRuntime(services);
-  await launchApp(runtime);
-  await waitUntilIdle();
-  return {
-    runtime,
-    services,
-    getState: runtime.store.getState,
-    getProject: (projectId = 'project-1') => runtime.store.getState().projectsById.get(projectId),
-  };
-}
-
-interface TestRuntimeOptions {
-  projects?: Project[];
-  isPro?: boolean;
-  platform?: 'ios' | 'android';
-}
-
-/** Launches the app's workflows, without screens, on in-memory services. */
-export async function createTestRuntime({ projects = [], isPro = false, platform }: TestRuntimeOptions = {}) {
+/** Returns fake services on which an earlier process has stored the given data. */
+export async function createStoredServices(
+  { projects = [], isPro = false }: StoredDataOptions,
+  platform?: 'ios' | 'android',
+) {
   const services = createFakeServices({ platform });
   await storeProjects(services, projects);
   if (isPro) {
     await storeProEntitlement(services);
   }
-  return launchTestRuntime(services);
+  return services;
 }

@@ -7,9 +7,9 @@ import { text } from 'node:stream/consumers';
 
 import { WebSocket } from 'ws';
 
-import { startDevServer } from '../dev/server/devServer';
-import { getProfileDirectories } from '../dev/server/directories';
-import type { RunEvent, RunRequest } from '../dev/server/protocol';
+import { startDevServer } from '../../dev/server/devServer';
+import { getProfileDirectories } from '../../dev/server/directories';
+import type { RunEvent, RunRequest } from '../../dev/server/protocol';
 
 const PROFILE_ID = '11111111-1111-4111-8111-111111111111';
 

@@ -1,5 +1,5 @@
-import { createFakeServices, type FakeServices } from '../dev/fakeServices';
-import { launchTestRuntime } from './createTestRuntime';
+import { createFakeServices, type FakeServices } from '../../dev/fakeServices';
+import { launchTestRuntime } from './testRuntime';
 
 /** Returns new services with a copy of what survives process death: the stored values and the files. */
 function copyPersistentData({ fileStorage, generators, keyValueStorage }: FakeServices): FakeServices {
