@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { maxFontScales } from '@/theme/typography';
 
@@ -18,28 +18,39 @@ const CLASS_NAMES_BY_VARIANT = {
 };
 
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
+const FONT_LINE_HEIGHT_STYLE: TextStyle = { lineHeight: undefined, includeFontPadding: false };
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof CLASS_NAMES_BY_VARIANT;
   /** Gives all digits one width, for numbers that change in place. */
   isTabular?: boolean;
-  /** Limits font scaling, for text in a container that cannot grow. */
+  /** Limits font scaling, for text in a container that cannot grow. The default for `display` and `micro`. */
   isCompact?: boolean;
+}
+
+/** Android applies `maxFontSizeMultiplier` to the font size, but not to the line height. */
+function isLineHeightOverscaled(maxFontScale: number): boolean {
+  return Platform.OS === 'android' && PixelRatio.getFontScale() > maxFontScale;
 }
 
 export function AppText({
   variant = 'body',
   isTabular = false,
-  isCompact = variant === 'display' || variant === 'micro',
+  isCompact,
   className,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
+  const isCompactByDefault = variant === 'display' || variant === 'micro';
+  const maxFontScale = (isCompact ?? isCompactByDefault) ? maxFontScales.compact : maxFontScales.default;
+  // `adjustsFontSizeToFit` cannot shrink a fixed line height, and reduces the font to 4 points when it overflows.
+  const usesFontLineHeight = textProps.adjustsFontSizeToFit === true || isLineHeightOverscaled(maxFontScale);
+
   return (
     <Text
       className={mergeClassNames('text-foreground', CLASS_NAMES_BY_VARIANT[variant], className)}
-      style={[isTabular && TABULAR_STYLE, style]}
-      maxFontSizeMultiplier={isCompact ? maxFontScales.compact : maxFontScales.default}
+      style={[isTabular && TABULAR_STYLE, usesFontLineHeight && FONT_LINE_HEIGHT_STYLE, style]}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
     />
   );

@@ -30,7 +30,7 @@ export function Notice({
   title,
   message,
   tone = 'info',
-  isAnnounced = tone === 'warning' || tone === 'danger',
+  isAnnounced,
   icon,
   action,
   onDismiss,
@@ -38,7 +38,8 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { color, icon: toneIcon } = STYLES_BY_TONE[tone];
   const Icon = icon ?? toneIcon;
-  useAnnouncement(isAnnounced ? compact([title, message]).join('. ') : undefined);
+  const shouldAnnounce = isAnnounced ?? (tone === 'warning' || tone === 'danger');
+  useAnnouncement(shouldAnnounce ? compact([title, message]).join('. ') : undefined);
 
   return (
     <View

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
 import type { Part, Take, TrimRange } from '@/domain/model';
 import { navigateBack } from '@/features/navigation/navigateBack';
 import { PlaybackToggle } from '@/features/playback/PlaybackToggle';
@@ -15,7 +16,6 @@ import { resetTakeTrim, trimTake } from '@/workflows/takes';
 
 import { Timeline } from './Timeline';
 import { getTrimLimits } from './timelineDrag';
-import { useIsCompactWidth } from './useIsCompactWidth';
 
 interface TrimControlsProps {
   part: Part;
@@ -26,7 +26,7 @@ interface TrimControlsProps {
 export function TrimControls({ part, take, playback }: TrimControlsProps): ReactElement {
   const runtime = useRuntime();
   const [hasHandles, setHasHandles] = useState(false);
-  const isCompactWidth = useIsCompactWidth();
+  const isNarrowWindow = useIsNarrowWindow();
   const { autoRange } = getTrimLimits(take);
 
   function saveRange(range: TrimRange): void {
@@ -60,7 +60,7 @@ export function TrimControls({ part, take, playback }: TrimControlsProps): React
           onPress={() => setHasHandles(!hasHandles)}
         />
         <Button
-          label={isCompactWidth ? 'Reset' : 'Reset to auto'}
+          label={isNarrowWindow ? 'Reset' : 'Reset to auto'}
           accessibilityLabel="Reset to auto"
           variant="secondary"
           isDisabled={take.trimMode === 'auto'}

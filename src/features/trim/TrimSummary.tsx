@@ -3,17 +3,17 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { mergeClassNames } from '@/components/mergeClassNames';
+import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
 import type { Take } from '@/domain/model';
 import { getRangeDurationMs, getTrimRange, isHeavilyTrimmed } from '@/domain/trims';
 import { formatDuration } from '@/features/common/formatting';
 
 import { describeTrim } from './describeTrim';
-import { useIsCompactWidth } from './useIsCompactWidth';
 
 export function TrimSummary({ take, levelsDb }: { take: Take; levelsDb: readonly number[] }): ReactElement {
-  const sizeClassName = useIsCompactWidth() ? 'text-micro' : undefined;
+  const sizeClassName = useIsNarrowWindow() ? 'text-micro' : undefined;
   return (
-    <View accessible className="flex-1 flex-row justify-end">
+    <View accessible className="flex-1 flex-row items-center justify-end">
       <AppText variant="captionStrong" isCompact className={sizeClassName}>
         {formatDuration(getRangeDurationMs(getTrimRange(take)))} kept ·{' '}
       </AppText>
