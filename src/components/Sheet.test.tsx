@@ -14,13 +14,21 @@ async function openSheet() {
   await pressButton('Options for Glow serum launch');
 }
 
-async function dragSheet(endEvent: { translationY: number; velocityY: number }) {
+async function dragSheet(endEvent: { translationY: number; velocityY: number }, elapsedMs = 300) {
   fireGestureHandler(getByGestureTestId('sheet-drag'), [
     { state: State.BEGAN },
     { state: State.ACTIVE },
+    { state: State.ACTIVE, ...endEvent },
     { state: State.END, ...endEvent },
   ]);
+  await advanceTimers(elapsedMs);
+}
+
+async function openEditedFormSheet() {
+  await renderApp({ url: '/new-project' });
+  await userEvent.type(screen.getByLabelText('Name'), 'Serum');
   await advanceTimers(300);
+  return screen.getByLabelText('New project');
 }
 
 const isSheetOpen = () => screen.queryByRole('button', { name: 'Rename' }) !== null;
@@ -61,6 +69,22 @@ it('stays open after a short, slow downward drag', async () => {
   await dragSheet({ translationY: 30, velocityY: 100 });
 
   expect(isSheetOpen()).toBe(true);
+});
+
+it('holds its position after a dismissing drag, so that it does not rise before it exits', async () => {
+  const panel = await openEditedFormSheet();
+
+  await dragSheet({ translationY: 120, velocityY: 0 }, 100);
+
+  expect(panel).toHaveAnimatedStyle({ transform: [{ translateY: 120 }] });
+});
+
+it('returns to its position when a dismissing drag asks about typed text', async () => {
+  const panel = await openEditedFormSheet();
+
+  await dragSheet({ translationY: 120, velocityY: 0 }, 600);
+
+  expect(panel).toHaveAnimatedStyle({ transform: [{ translateY: 0 }] });
 });
 
 it('closes on the hardware back button, which only Android has', async () => {

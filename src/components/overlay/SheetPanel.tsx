@@ -6,6 +6,7 @@ import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
+  withDelay,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
@@ -27,6 +28,9 @@ const DISMISS_DISTANCE = 90;
 const DISMISS_VELOCITY = 800;
 const EDGE_MARGIN = 12;
 
+/** Outlasts the start of the exit animation, which waits for the JavaScript thread. */
+const DISMISSAL_RESET_DELAY_MS = 300;
+
 export interface SheetProps {
   /** The heading, and the sheet's name for screen readers. */
   title: string;
@@ -45,10 +49,12 @@ function createDismissGesture(dragOffset: SharedValue<number>, onClose: () => vo
       dragOffset.set(Math.max(0, event.translationY));
     })
     .onEnd((event, isCompleted) => {
-      // The offset resets in every case, because `onClose` may ask a question and keep the sheet open.
-      dragOffset.set(withTiming(0, timings.exit));
       const isPastThreshold = event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY;
-      if (isCompleted && isPastThreshold) scheduleOnRN(onClose);
+      const isDismissal = isCompleted && isPastThreshold;
+      // A dismissal resets the offset too, because `onClose` may ask a question and keep the sheet open.
+      const resetDelayMs = isDismissal ? DISMISSAL_RESET_DELAY_MS : 0;
+      dragOffset.set(withDelay(resetDelayMs, withTiming(0, timings.exit)));
+      if (isDismissal) scheduleOnRN(onClose);
     });
 }
 
