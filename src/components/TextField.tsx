@@ -1,14 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
-import { colors } from '@/theme/colors';
+import { applyOpacity, colors } from '@/theme/colors';
 import { maxFontScales, typeScale } from '@/theme/typography';
 
 import { AppText } from './AppText';
 import { Hint } from './Hint';
 import { mergeClassNames } from './mergeClassNames';
 import { useAnnouncement } from './useAnnouncement';
+
+/** iOS makes the highlight translucent by itself. An opaque one leaves the selected text illegible. */
+const SELECTION_COLOR = Platform.OS === 'android' ? applyOpacity(colors.accent, 0.4) : colors.accent;
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -63,7 +66,9 @@ export function TextField({
           maxFontSizeMultiplier={maxFontScales.default}
           keyboardAppearance="dark"
           placeholderTextColor={colors.secondary}
-          selectionColor={colors.accent}
+          selectionColor={SELECTION_COLOR}
+          selectionHandleColor={colors.accent}
+          cursorColor={colors.accent}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

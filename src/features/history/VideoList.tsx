@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
 import type { MessageProps } from '@/components/Message';
@@ -63,9 +64,11 @@ export function VideoList({ project, history }: VideoListProps): ReactElement {
     <>
       <HistoryFilterBar filter={filter} onChange={setFilter} />
       {entries.length === 0 ? (
-        <MessageView {...(appliedFilter.query.trim() === '' ? ALL_POSTED_MESSAGE : NO_MATCH_MESSAGE)}>
-          <Button label="Show all videos" variant="secondary" onPress={() => setFilter(NO_FILTER)} />
-        </MessageView>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <MessageView {...(appliedFilter.query.trim() === '' ? ALL_POSTED_MESSAGE : NO_MATCH_MESSAGE)}>
+            <Button label="Show all videos" variant="secondary" onPress={() => setFilter(NO_FILTER)} />
+          </MessageView>
+        </KeyboardAvoidingView>
       ) : (
         <FlashList
           data={entries}

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
+import { useBottomPadding } from '@/components/useBottomPadding';
 import { colors } from '@/theme/colors';
 
 const MIN_BOTTOM_PADDING = 8;
@@ -46,12 +47,13 @@ function TabButton({ state, navigation, routeName, label, icon: Icon }: TabButto
   );
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const paddingBottom = useBottomPadding(MIN_BOTTOM_PADDING);
   return (
     <View
       role="tablist"
       className="flex-row border-t border-border bg-background pt-2"
-      style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }}
+      style={{ paddingBottom }}
     >
       <TabButton state={state} navigation={navigation} routeName="index" label="Projects" icon={Layers} />
       <Touchable
