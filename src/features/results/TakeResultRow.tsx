@@ -38,7 +38,9 @@ export function TakeResultRow({ result, part, maxMedian }: TakeResultRowProps): 
             <AppText variant="bodyStrong">{formatCompactNumber(result.median)}</AppText>
           )}
         </View>
+        {/* The key keeps a recycled row from animating from another take's value. */}
         <ProgressBar
+          key={result.take.id}
           fraction={maxMedian > 0 ? result.median / maxMedian : 0}
           color={isReliableResult(result) ? getPartColor(part.colorIndex) : colors.muted}
           height={6}
