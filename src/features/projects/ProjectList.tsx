@@ -8,6 +8,7 @@ import { AppText } from '@/components/AppText';
 import type { Project } from '@/domain/model';
 import { formatCount } from '@/features/common/formatting';
 import { useCurrentDate } from '@/features/common/useCurrentDate';
+import { useFrozenValueDuringExport } from '@/features/common/useFrozenValue';
 import { useAppState } from '@/features/runtime/useAppState';
 
 import { hasUnfinishedExport, PendingExportNotice } from './PendingExportNotice';
@@ -31,7 +32,7 @@ function ProjectListHeader({ projects }: { projects: readonly Project[] }): Reac
 }
 
 export function ProjectList(): ReactElement {
-  const projectsById = useAppState((state) => state.projectsById);
+  const projectsById = useFrozenValueDuringExport(useAppState((state) => state.projectsById));
   const currentDate = useCurrentDate();
   const [optionsProjectId, setOptionsProjectId] = useState<string | null>(null);
   const listRef = useRef<FlashListRef<Project>>(null);

@@ -1,6 +1,6 @@
 import { Redirect, router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
@@ -12,6 +12,7 @@ import type { Project } from '@/domain/model';
 import { estimateVideoBytes } from '@/domain/storageEstimates';
 import { getTotalDurationMs } from '@/domain/trims';
 import { formatBytes, formatCount } from '@/features/common/formatting';
+import { useFrozenValue } from '@/features/common/useFrozenValue';
 import { useExportStart } from '@/features/exportProgress/useExportStart';
 import { navigateBack } from '@/features/navigation/navigateBack';
 import { useRuntime } from '@/features/runtime/useRuntime';
@@ -27,13 +28,6 @@ function describeBatch(project: Project): string {
   const clips = candidates.flatMap((candidate) => getCombinationClips(project, candidate));
   const byteCount = estimateVideoBytes(getTotalDurationMs(clips), project);
   return `${formatCount(candidates.length, 'video')} · about ${formatBytes(byteCount)}`;
-}
-
-/** Returns `value`, or while `isFrozen` the last value from before. */
-function useFrozenValue<Value>(value: Value, isFrozen: boolean): Value {
-  const [lastValue, setLastValue] = useState(value);
-  if (!isFrozen && lastValue !== value) setLastValue(value);
-  return lastValue;
 }
 
 interface BatchReviewScreenProps {
