@@ -10,6 +10,7 @@ import { handlePlayRejections } from './handlePlayRejections';
 import { injectFaults } from './injectFaults';
 import { loadCanvasKit } from './loadCanvasKit';
 import { callServer } from './serverClient';
+import { suppressLongPressClicks } from './suppressLongPressClicks';
 
 /** The width, in CSS pixels, that the phone frame and the dev menu need side by side. */
 const MIN_DESKTOP_WIDTH = 768;
@@ -20,6 +21,7 @@ export async function createPreview(): Promise<ReactElement> {
   if (window.innerWidth >= MIN_DESKTOP_WIDTH) return <DesktopPreview serverInfo={serverInfo} />;
 
   handlePlayRejections();
+  suppressLongPressClicks();
   await loadCanvasKit();
   return (
     <>
