@@ -10,6 +10,7 @@ import { handlePlayRejections } from './handlePlayRejections';
 import { injectFaults } from './injectFaults';
 import { loadCanvasKit } from './loadCanvasKit';
 import { callServer } from './serverClient';
+import { stubAccessibilityEvents } from './stubAccessibilityEvents';
 import { suppressLongPressClicks } from './suppressLongPressClicks';
 
 /** The width, in CSS pixels, that the phone frame and the dev menu need side by side. */
@@ -21,6 +22,7 @@ export async function createPreview(): Promise<ReactElement> {
   if (window.innerWidth >= MIN_DESKTOP_WIDTH) return <DesktopPreview serverInfo={serverInfo} />;
 
   handlePlayRejections();
+  stubAccessibilityEvents();
   suppressLongPressClicks();
   await loadCanvasKit();
   return (

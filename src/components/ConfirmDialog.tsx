@@ -6,7 +6,6 @@ import { Button } from './Button';
 import { Message } from './Message';
 import { DialogPanel } from './overlay/DialogPanel';
 import { Overlay } from './overlay/Overlay';
-import { useAnnouncement } from './useAnnouncement';
 
 interface ConfirmDialogProps {
   title: string;
@@ -33,7 +32,6 @@ export function ConfirmDialog({
   onCancel,
   children,
 }: ConfirmDialogProps): ReactElement {
-  useAnnouncement(title);
   return (
     <Overlay onDismiss={onCancel}>
       <DialogPanel title={title}>

@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
+import { OverlayHeadingRefContext } from './overlay/overlayContexts';
 import { STYLES_BY_TONE, type Tone } from './tones';
 import { useIsNarrowWindow } from './useIsNarrowWindow';
 
@@ -19,10 +20,11 @@ export interface MessageProps {
 /** A centred icon, title and explanation, for a sheet or a dialog. `MessageView` fills a screen with one. */
 export function Message({ title, body, icon, tone = 'info', artwork }: MessageProps): ReactElement {
   const isNarrowWindow = useIsNarrowWindow();
+  const headingRef = use(OverlayHeadingRefContext);
   return (
     <View className="items-center gap-4">
       {artwork ?? (icon && <IconTile icon={icon} color={STYLES_BY_TONE[tone].color} />)}
-      <View className="gap-2 self-stretch">
+      <View ref={headingRef} accessible={headingRef !== null} className="gap-2 self-stretch">
         <AppText
           variant={artwork && !isNarrowWindow ? 'display' : 'title'}
           role="heading"

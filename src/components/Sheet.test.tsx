@@ -1,5 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Platform, View } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
@@ -31,12 +31,31 @@ async function openEditedFormSheet() {
   return screen.getByLabelText('New project');
 }
 
+function getFocusedView() {
+  const [focusedInstance] = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.lastCall;
+  return screen.UNSAFE_getAllByType(View).find(({ instance }) => instance === focusedInstance).children[0];
+}
+
 const isSheetOpen = () => screen.queryByRole('button', { name: 'Rename' }) !== null;
 
 it('hides the screen below from screen readers', async () => {
   await openSheet();
 
   expect(screen.queryByRole('tab', { name: 'Settings' })).not.toBeOnTheScreen();
+});
+
+it('moves the screen reader focus to its heading', async () => {
+  await openSheet();
+
+  expect(getFocusedView()).toHaveTextContent(/^Glow serum launch/);
+});
+
+it('moves the screen reader focus to a dialog that replaces it', async () => {
+  await openSheet();
+
+  await pressButton('Delete');
+
+  expect(getFocusedView()).toHaveTextContent(/^Delete “Glow serum launch”/);
 });
 
 it('closes on a press of the backdrop', async () => {

@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Overlay } from './overlay/Overlay';
 import { SheetPanel, type SheetProps } from './overlay/SheetPanel';
-import { useAnnouncement } from './useAnnouncement';
 
 /** A bottom sheet. It slides in when mounted, and slides out with its last content when unmounted. */
 export function Sheet(props: SheetProps): ReactElement {
-  useAnnouncement(props.title);
   return (
     <Overlay onDismiss={props.onClose}>
       <SheetPanel {...props} />

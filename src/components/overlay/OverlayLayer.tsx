@@ -1,10 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { timings } from '@/theme/motion';
 
-import { OverlayProgressContext, useOverlayDispatch } from './overlayContexts';
+import { OverlayHeadingRefContext, OverlayProgressContext, useOverlayDispatch } from './overlayContexts';
 import type { OverlayEntry } from './overlayReducer';
 
 interface OverlayLayerProps {
@@ -15,6 +15,7 @@ interface OverlayLayerProps {
 export function OverlayLayer({ entry, isTopmost }: OverlayLayerProps): ReactElement {
   const { id, content, onDismiss, isOpen } = entry;
   const dispatch = useOverlayDispatch();
+  const headingRef = useRef<View>(null);
   const progress = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
@@ -27,6 +28,15 @@ export function OverlayLayer({ entry, isTopmost }: OverlayLayerProps): ReactElem
     const timeoutId = setTimeout(() => dispatch({ type: 'remove', id }), timings.exit.duration);
     return () => clearTimeout(timeoutId);
   }, [dispatch, id, isOpen, progress]);
+
+  // The focus waits for the enter animation, before which the heading is off screen or transparent.
+  useEffect(() => {
+    if (!isTopmost) return;
+    const timeoutId = setTimeout(() => {
+      if (headingRef.current) AccessibilityInfo.sendAccessibilityEvent(headingRef.current, 'focus');
+    }, timings.enter.duration);
+    return () => clearTimeout(timeoutId);
+  }, [isTopmost]);
 
   return (
     <View
@@ -45,7 +55,9 @@ export function OverlayLayer({ entry, isTopmost }: OverlayLayerProps): ReactElem
           className="flex-1 bg-black/70"
         />
       </Animated.View>
-      <OverlayProgressContext value={progress}>{content}</OverlayProgressContext>
+      <OverlayProgressContext value={progress}>
+        <OverlayHeadingRefContext value={headingRef}>{content}</OverlayHeadingRefContext>
+      </OverlayProgressContext>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
@@ -20,7 +20,7 @@ import { timings } from '@/theme/motion';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { useBottomPadding } from '../useBottomPadding';
-import { useOverlayProgress } from './overlayContexts';
+import { OverlayHeadingRefContext, useOverlayProgress } from './overlayContexts';
 
 // Distances are in points, and the velocity is in points per second.
 const DRAG_ACTIVATION_DISTANCE = 10;
@@ -62,6 +62,7 @@ export function SheetPanel({ title, header, footer, onClose, children }: SheetPr
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const progress = useOverlayProgress();
+  const headingRef = use(OverlayHeadingRefContext);
   const { height: keyboardTranslation } = useReanimatedKeyboardAnimation();
   const panelHeight = useSharedValue(useWindowDimensions().height);
   const dragOffset = useSharedValue(0);
@@ -85,15 +86,15 @@ export function SheetPanel({ title, header, footer, onClose, children }: SheetPr
         <GestureDetector gesture={createDismissGesture(dragOffset, onClose).withTestId('sheet-drag')}>
           <View collapsable={false} className="px-gutter pb-3 pt-2.5">
             <View className="mb-4 h-1 w-10 self-center rounded-full bg-muted/70" />
-            <View className="pr-9">
-              {header === undefined ? (
-                <AppText variant="title" role="heading" numberOfLines={2} isCompact>
-                  {title}
-                </AppText>
-              ) : (
-                header
-              )}
-            </View>
+            {header !== null && (
+              <View ref={headingRef} accessible className="pr-9">
+                {header ?? (
+                  <AppText variant="title" role="heading" numberOfLines={2} isCompact>
+                    {title}
+                  </AppText>
+                )}
+              </View>
+            )}
           </View>
         </GestureDetector>
         <GestureDetector gesture={createDismissGesture(dragOffset, onClose).enabled(!isScrollable)}>

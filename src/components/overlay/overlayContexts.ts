@@ -1,11 +1,14 @@
 import { invariant } from 'es-toolkit';
-import { createContext, use, type Dispatch } from 'react';
+import { createContext, use, type Dispatch, type Ref } from 'react';
+import type { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import type { OverlayAction } from './overlayReducer';
 
 export const OverlayDispatchContext = createContext<Dispatch<OverlayAction> | null>(null);
 export const OverlayProgressContext = createContext<SharedValue<number> | null>(null);
+/** The ref for the accessible view that receives the screen reader's focus. `null` outside an overlay. */
+export const OverlayHeadingRefContext = createContext<Ref<View>>(null);
 
 export function useOverlayDispatch(): Dispatch<OverlayAction> {
   const dispatch = use(OverlayDispatchContext);
