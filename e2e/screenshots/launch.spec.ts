@@ -27,7 +27,7 @@ test('unexpected error', async ({ app, page }) => {
   await app.launch();
   // Settings formats byte counts with this method while it renders.
   await page.evaluate(() => {
-    Reflect.set(Number.prototype, 'toLocaleString', undefined);
+    Reflect.set(Number, 'isFinite', undefined);
   });
 
   await page.getByRole('tab', { name: 'Settings' }).tap();

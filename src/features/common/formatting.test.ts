@@ -53,6 +53,7 @@ it.each([
 it.each([
   [0, '0 B'],
   [13_400_000, '13 MB'],
+  [999_600_000, '999 MB'],
   [1_420_000_000, '1.4 GB'],
 ])('formats %i bytes as %s', (byteCount, expected) => {
   expect(formatBytes(byteCount)).toBe(expected);

@@ -48,7 +48,10 @@ export function formatCompactNumber(value: number): string {
 
 /** 13_400_000 → "13 MB"; from one gigabyte, "1.4 GB". */
 export function formatBytes(byteCount: number): string {
-  return prettyBytes(byteCount, { locale: 'en', maximumFractionDigits: byteCount >= 1e9 ? 1 : 0 });
+  // The precision options of pretty-bytes need Intl's `roundingMode`, which Hermes does not document.
+  const unitBytes = [1e9, 1e6, 1e3].find((bytes) => bytes <= byteCount) ?? 1;
+  const precisionBytes = unitBytes === 1e9 ? unitBytes / 10 : unitBytes;
+  return prettyBytes(byteCount - (byteCount % precisionBytes));
 }
 
 /** An ISO timestamp → "Today", "Yesterday", "Jan 3", or "Jan 3, 2025" in another year than `now`. */
