@@ -10,6 +10,7 @@ import { IconButton } from '@/components/IconButton';
 import { NavigationHeader } from '@/components/NavigationHeader';
 import { Screen } from '@/components/Screen';
 import type { Project } from '@/domain/model';
+import { useFrozenValueDuringExport } from '@/features/common/useFrozenValue';
 import { navigateBack } from '@/features/navigation/navigateBack';
 import { useRuntime } from '@/features/runtime/useRuntime';
 import { checkTakeFiles } from '@/workflows/takeFiles';
@@ -20,7 +21,8 @@ import { AddPartButton } from './parts/AddPartButton';
 import { PartList } from './parts/PartList';
 import { SummaryCard } from './summary/SummaryCard';
 
-export function ProjectScreen({ project }: { project: Project }): ReactElement {
+export function ProjectScreen({ project: latestProject }: { project: Project }): ReactElement {
+  const project = useFrozenValueDuringExport(latestProject);
   const runtime = useRuntime();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const counts = useMemo(() => getCombinationCounts(project), [project]);

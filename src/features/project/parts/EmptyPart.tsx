@@ -34,7 +34,6 @@ export function EmptyPart({ part, isPicking, onAddTakes }: EmptyPartProps): Reac
   const { icon: Icon, title, advice } = GUIDANCE_BY_PART_NAME.get(part.name) ?? GENERAL_GUIDANCE;
   return (
     <Touchable
-      aria-busy={isPicking}
       disabled={isPicking}
       onPress={() => onAddTakes()}
       className="mx-gutter min-h-28 items-center justify-center gap-0.5 rounded-control border border-dashed border-muted/70 bg-surface/40 p-3"

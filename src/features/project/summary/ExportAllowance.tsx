@@ -27,7 +27,7 @@ export function ExportAllowance({ project }: { project: Project }): ReactElement
     return (
       <View className="flex-row items-center gap-1">
         <Zap size={13} color={colors.accent} />
-        <AppText variant="caption" className="text-accent">
+        <AppText variant="caption" className="shrink text-accent">
           {isNarrow ? 'Pro · no limit' : 'Pro · unlimited exports'}
         </AppText>
       </View>
@@ -40,7 +40,7 @@ export function ExportAllowance({ project }: { project: Project }): ReactElement
         onPress={() => openPaywall('export-limit', project.id)}
         className="-my-[13px] -mr-1 min-h-touch flex-row items-center"
       >
-        <AppText variant="caption" className="text-warning">
+        <AppText variant="caption" className="shrink text-warning">
           No free exports left
         </AppText>
         <ChevronRight size={16} color={colors.warning} />
@@ -50,7 +50,9 @@ export function ExportAllowance({ project }: { project: Project }): ReactElement
   return (
     <View className="flex-row items-center gap-1.5">
       {!isNarrow && <AllowanceDots filledCount={freeExportCount} />}
-      <AppText variant="caption">{formatCount(freeExportCount, 'free export')} left</AppText>
+      <AppText variant="caption" className="shrink">
+        {formatCount(freeExportCount, 'free export')} left
+      </AppText>
     </View>
   );
 }
