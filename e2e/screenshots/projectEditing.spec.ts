@@ -52,7 +52,7 @@ test('permission denied', async ({ app, page }) => {
   await captureScreenshot(page, 'project-permission-denied');
 });
 
-test('take options and deletion', async ({ app, page }) => {
+test('take options and deletion', async ({ app, page, touch }) => {
   const project = createSampleProject({
     exportedCodes: ['H4-D3-C3', 'H4-D5-C1'],
     queuedCodes: ['H4-D4-C4'],
@@ -60,11 +60,8 @@ test('take options and deletion', async ({ app, page }) => {
   });
   await app.launch({ url, projects: [project] });
 
-  // Chromium turns the release of a held touch into a click on the opened sheet, so the mouse holds the tile.
-  await page.getByRole('button', { name: /^Take H4,/ }).hover();
-  await page.mouse.down();
+  await touch.longPress(page.getByRole('button', { name: /^Take H4,/ }));
   await expect(page.getByRole('dialog', { name: 'Hook · Take 4' })).toBeVisible();
-  await page.mouse.up();
   await captureScreenshot(page, 'project-take-options');
 
   await page.getByRole('button', { name: 'Delete take' }).tap();
