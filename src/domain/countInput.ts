@@ -33,10 +33,8 @@ export const countInputSchema = z.string().transform((input, context) => {
         ? `${text} can be read in two ways. Type the whole number, like 12400.`
         : 'Type a whole number, like 12400, 12,400 or 12.4K.',
     );
-    return z.NEVER;
-  }
-  if (count > MAX_COUNT) {
+  } else if (count > MAX_COUNT) {
     context.addIssue('That’s too large. Type a number below 1 trillion.');
   }
-  return count;
+  return count ?? null;
 });
