@@ -15,6 +15,10 @@ export function getTrimRange(take: Take): TrimRange {
   return { startMs: take.trimStartMs, endMs: take.trimEndMs };
 }
 
+export function getTrimmedDurationMs(take: Take): number {
+  return getRangeDurationMs(getTrimRange(take));
+}
+
 export function getMinTrimDurationMs(take: Take): number {
   return Math.min(MIN_TRIM_DURATION_MS, take.durationMs);
 }
@@ -33,7 +37,7 @@ export function applyAutoTrim(take: Take): Take {
 
 /** Returns whether the automatic trim is in effect and removes more than half of the take. */
 export function isHeavilyTrimmed(take: Take): boolean {
-  return take.trimMode === 'auto' && getRangeDurationMs(getTrimRange(take)) < take.durationMs / 2;
+  return take.trimMode === 'auto' && getTrimmedDurationMs(take) < take.durationMs / 2;
 }
 
 /** The first frames of a take often show the creator reaching back from the record button. */

@@ -20,6 +20,15 @@ export function selectProjects(state: AppState): Project[] {
   return [...state.projectsById.values()];
 }
 
+export function selectIsExportPaused(state: AppState, projectId: string): boolean {
+  return state.pausedProjectIds.includes(projectId);
+}
+
+/** Returns a whole number, so that most progress events re-render nothing. */
+export function selectExportPercentage(state: AppState, projectId: string): number {
+  return Math.floor((state.exportProgressByProjectId[projectId]?.fraction ?? 0) * 100);
+}
+
 /** Returns the running job, then the queued jobs of every project in queue order. */
 export function selectPendingEntries(state: AppState): QueueEntry[] {
   const entries = selectProjects(state).flatMap((project) =>
@@ -33,7 +42,7 @@ export function selectRunnableEntries(state: AppState): QueueEntry[] {
   if (state.launchStatus !== 'ready' || state.isEncodingSuspended) {
     return [];
   }
-  return selectPendingEntries(state).filter(({ project }) => !state.pausedProjectIds.includes(project.id));
+  return selectPendingEntries(state).filter(({ project }) => !selectIsExportPaused(state, project.id));
 }
 
 export function selectQueueContext(state: AppState): QueueContext {

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import type { FakeServices } from '../../dev/fakeServices';
 import { createTestProject, type TestProjectOptions } from '../createTestProject';
 import { pressButton } from './pressButton';
-import { renderApp, type RenderAppOptions } from './renderApp';
+import { advanceTimers, renderApp, type RenderAppOptions } from './renderApp';
 
 export const THREE_CODES = ['H1-D1-C1', 'H2-D2-C2', 'H3-D3-C3'];
 /** Four exports leave one free export. */
@@ -20,6 +21,19 @@ export async function exportBatch(projectOptions?: TestProjectOptions, appOption
   const app = await renderReview(projectOptions, appOptions);
   await pressButton('Export all');
   return app;
+}
+
+export function holdRenders({ mediaProcessor }: FakeServices) {
+  mediaProcessor.controls.render.hold();
+}
+
+/** Exports three videos, of which the first finishes and the others stay at 50%. */
+export async function exportFirstVideo() {
+  const app = await exportBatch({}, { beforeLaunch: holdRenders });
+  const { render } = app.services.mediaProcessor.controls;
+  render.releaseNext();
+  await advanceTimers();
+  return { ...app, render };
 }
 
 /** Opens Export Progress on stored jobs. */

@@ -4,7 +4,7 @@ import { View, type ViewProps } from 'react-native';
 import { AppText } from '@/components/AppText';
 import type { Part, Take } from '@/domain/model';
 import { getTakeCode } from '@/domain/takes';
-import { getRangeDurationMs, getTrimRange } from '@/domain/trims';
+import { getTrimmedDurationMs } from '@/domain/trims';
 import { getPartColor } from '@/theme/colors';
 
 import { formatDuration } from './formatting';
@@ -24,7 +24,7 @@ export function TakeTile({ take, part, children, ...viewProps }: TakeTileProps):
         <AppText variant="micro" className="font-mono" style={{ color: getPartColor(part.colorIndex) }}>
           {getTakeCode(part, take)}
         </AppText>
-        <AppText variant="micro">{formatDuration(getRangeDurationMs(getTrimRange(take)))}</AppText>
+        <AppText variant="micro">{formatDuration(getTrimmedDurationMs(take))}</AppText>
       </View>
     </TakeThumbnail>
   );

@@ -1,18 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { exportBatch } from '../../../tests/screens/exportScreens';
-import { advanceTimers } from '../../../tests/screens/renderApp';
+import { exportFirstVideo } from '../../../tests/screens/exportScreens';
 
-/** Leaves Export Progress open above Projects, with one of three videos exported. */
-async function exportFirstVideo() {
-  const { services } = await exportBatch(
-    {},
-    { beforeLaunch: ({ mediaProcessor }) => mediaProcessor.controls.render.hold() },
-  );
-  services.mediaProcessor.controls.render.releaseNext();
-  await advanceTimers();
-}
+// Export Progress covers Projects, whose card shows the exported count.
 
 it('does not update a covered screen during an export', async () => {
   await exportFirstVideo();

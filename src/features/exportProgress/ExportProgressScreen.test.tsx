@@ -2,9 +2,14 @@ import { act, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { router } from 'expo-router';
 
-import type { FakeServices } from '../../../dev/fakeServices';
 import { createTestProject } from '../../../tests/createTestProject';
-import { exportBatch, getPlayableCodes, renderExportProgress } from '../../../tests/screens/exportScreens';
+import {
+  exportBatch,
+  exportFirstVideo,
+  getPlayableCodes,
+  holdRenders,
+  renderExportProgress,
+} from '../../../tests/screens/exportScreens';
 import { pressButton } from '../../../tests/screens/pressButton';
 import { advanceTimers } from '../../../tests/screens/renderApp';
 
@@ -14,19 +19,6 @@ jest.mock('expo-haptics', () => ({
 }));
 
 beforeEach(() => jest.mocked(Haptics.notificationAsync).mockClear());
-
-function holdRenders({ mediaProcessor }: FakeServices) {
-  mediaProcessor.controls.render.hold();
-}
-
-/** Exports three videos, of which the first finishes and the others stay at 50%. */
-async function exportFirstVideo() {
-  const app = await exportBatch({}, { beforeLaunch: holdRenders });
-  const { render } = app.services.mediaProcessor.controls;
-  render.releaseNext();
-  await advanceTimers();
-  return { ...app, render };
-}
 
 describe('a running export', () => {
   it('counts the current video', async () => {

@@ -15,7 +15,7 @@ import { useShareExports } from '@/features/common/useShareExports';
 import { navigateBack } from '@/features/navigation/navigateBack';
 import { useAppState } from '@/features/runtime/useAppState';
 import { useRuntime } from '@/features/runtime/useRuntime';
-import { selectIsPro } from '@/store/selectors';
+import { selectIsExportPaused, selectIsPro } from '@/store/selectors';
 import { resumeExports, stopExports } from '@/workflows/exporting/exportCommands';
 
 import { ExportActionBar } from './ExportActionBar';
@@ -47,7 +47,7 @@ function ExportSummary({ project, overview }: { project: Project; overview: Expo
 export function ExportProgressScreen({ project }: { project: Project }): ReactElement {
   const runtime = useRuntime();
   const isPro = useAppState(selectIsPro);
-  const isPaused = useAppState((state) => state.pausedProjectIds.includes(project.id));
+  const isPaused = useAppState((state) => selectIsExportPaused(state, project.id));
   const [wasStopped, setWasStopped] = useState(false);
   const { status, startExport, openExportPaywall, refusalOverlay } = useExportStart(project);
   const { saveToPhotos, isSaving, permissionSheet } = useSaveToPhotos(project.id);

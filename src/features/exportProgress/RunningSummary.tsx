@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { ProgressRing } from '@/components/ProgressRing';
 import { useAppState } from '@/features/runtime/useAppState';
+import { selectExportPercentage } from '@/store/selectors';
 
 import type { ExportOverview } from './exportOverview';
 import { SummaryCard } from './SummaryCard';
@@ -18,9 +19,7 @@ function describeTimeLeft(remainingMs: number | null): string {
 // OverallRing and TimeLeft select their displayed values, so that most progress events re-render neither.
 
 function OverallRing({ projectId }: { projectId: string }): ReactElement {
-  const percentage = useAppState((state) =>
-    Math.floor((state.exportProgressByProjectId[projectId]?.fraction ?? 0) * 100),
-  );
+  const percentage = useAppState((state) => selectExportPercentage(state, projectId));
   return (
     <ProgressRing fraction={percentage / 100} label="Export progress">
       <AppText variant="title" isTabular isCompact>{`${percentage}%`}</AppText>

@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 
 import { AppText } from '@/components/AppText';
 
-import { exportBatch } from '../../../tests/screens/exportScreens';
+import { exportBatch, holdRenders } from '../../../tests/screens/exportScreens';
 
 // Every part of the screen contains text, so the calls of AppText show which parts render.
 jest.mock('@/components/AppText', () => ({
@@ -11,10 +11,7 @@ jest.mock('@/components/AppText', () => ({
 
 /** Starts three renders at 50%, reports `fraction` for the first, and returns the texts that render again. */
 async function getTextsRenderedByProgress(fraction: number) {
-  const { services } = await exportBatch(
-    {},
-    { beforeLaunch: ({ mediaProcessor }) => mediaProcessor.controls.render.hold() },
-  );
+  const { services } = await exportBatch({}, { beforeLaunch: holdRenders });
   jest.mocked(AppText).mockClear();
   act(() => services.mediaProcessor.controls.render.calls[0].onProgress(fraction));
   return jest.mocked(AppText).mock.calls.map(([{ children }]) => children);

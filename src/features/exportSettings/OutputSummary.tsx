@@ -8,7 +8,7 @@ import { OUTPUT_SIZES } from '@/domain/exportSettings';
 import type { Project } from '@/domain/model';
 import { estimateVideoBytes } from '@/domain/storageEstimates';
 import { getTakesByPart } from '@/domain/takes';
-import { getRangeDurationMs, getTrimRange } from '@/domain/trims';
+import { getTrimmedDurationMs } from '@/domain/trims';
 import { formatBytes } from '@/features/common/formatting';
 import { colors } from '@/theme/colors';
 
@@ -19,7 +19,7 @@ function describeFileSize(project: Project): string {
   if (takesByPart.some((takes) => takes.length === 0)) {
     return `about ${formatBytes(estimateVideoBytes(MINUTE_MS, project))} a minute`;
   }
-  const meanDurationMs = sumBy(takesByPart, (takes) => meanBy(takes.map(getTrimRange), getRangeDurationMs));
+  const meanDurationMs = sumBy(takesByPart, (takes) => meanBy(takes, getTrimmedDurationMs));
   return `about ${formatBytes(estimateVideoBytes(meanDurationMs, project))} a video`;
 }
 

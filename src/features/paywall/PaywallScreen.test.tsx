@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestProject } from '../../../tests/createTestProject';
+import { FIVE_EXPORTED_CODES } from '../../../tests/screens/exportScreens';
 import { pressButton } from '../../../tests/screens/pressButton';
 import { advanceTimers, renderApp } from '../../../tests/screens/renderApp';
 
@@ -35,7 +36,7 @@ it('loads the price again after the store was unreachable', async () => {
 
 it('counts the videos that the export limit blocks', async () => {
   const project = createTestProject({
-    exportedCodes: ['H1-D1-C1', 'H2-D1-C1', 'H3-D1-C1', 'H4-D1-C1', 'H5-D1-C1'],
+    exportedCodes: FIVE_EXPORTED_CODES,
     candidateCodes: ['H1-D2-C1', 'H2-D2-C1'],
   });
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import type { Take, TrimRange } from '@/domain/model';
-import { getRangeDurationMs, getTrimRange } from '@/domain/trims';
+import { getTrimmedDurationMs, getTrimRange } from '@/domain/trims';
 import { colors } from '@/theme/colors';
 
 interface ProgressSegmentsProps {
@@ -26,7 +26,7 @@ export function ProgressSegments({ takes, activeIndex, timeMs }: ProgressSegment
         <View
           key={take.id}
           className="h-[3px] min-w-1.5 overflow-hidden rounded-full bg-foreground/35"
-          style={{ flex: getRangeDurationMs(getTrimRange(take)) }}
+          style={{ flex: getTrimmedDurationMs(take) }}
         >
           {index < activeIndex && <View style={styles.fill} />}
           {index === activeIndex && <ActiveFill {...getTrimRange(take)} timeMs={timeMs} />}

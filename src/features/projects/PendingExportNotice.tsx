@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
@@ -7,9 +6,7 @@ import { Notice } from '@/components/Notice';
 import { getPendingJobs } from '@/domain/exportJobs';
 import type { Project } from '@/domain/model';
 import { formatCount } from '@/features/common/formatting';
-import { useAppState } from '@/features/runtime/useAppState';
-import { useRuntime } from '@/features/runtime/useRuntime';
-import { resumeExports } from '@/workflows/exporting/exportCommands';
+import { useExportLink } from '@/features/common/useExportLink';
 
 export function hasUnfinishedExport(project: Project): boolean {
   return (
@@ -20,19 +17,9 @@ export function hasUnfinishedExport(project: Project): boolean {
 
 /** Leads to Export Progress. `project` satisfies `hasUnfinishedExport`. */
 export function PendingExportNotice({ project }: { project: Project }): ReactElement {
-  const runtime = useRuntime();
-  const isPaused = useAppState((state) => state.pausedProjectIds.includes(project.id));
+  const { isPaused, openProgress, resumeExport } = useExportLink(project.id);
   const pendingCount = getPendingJobs(project).length;
   const message = `${formatCount(pendingCount, 'video')} left in ${project.name}`;
-
-  function openProgress(): void {
-    router.navigate(`/project/${project.id}/export`);
-  }
-
-  function resumeExport(): void {
-    resumeExports(runtime, project.id);
-    openProgress();
-  }
 
   if (pendingCount === 0) {
     return (

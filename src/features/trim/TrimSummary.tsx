@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { mergeClassNames } from '@/components/mergeClassNames';
 import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
 import type { Take } from '@/domain/model';
-import { getRangeDurationMs, getTrimRange, isHeavilyTrimmed } from '@/domain/trims';
+import { getTrimmedDurationMs, isHeavilyTrimmed } from '@/domain/trims';
 import { formatDuration } from '@/features/common/formatting';
 
 import { describeTrim } from './describeTrim';
@@ -15,7 +15,7 @@ export function TrimSummary({ take, levelsDb }: { take: Take; levelsDb: readonly
   return (
     <View accessible className="flex-1 flex-row items-center justify-end">
       <AppText variant="captionStrong" isCompact className={sizeClassName}>
-        {formatDuration(getRangeDurationMs(getTrimRange(take)))} kept ·{' '}
+        {formatDuration(getTrimmedDurationMs(take))} kept ·{' '}
       </AppText>
       <AppText
         variant="caption"

@@ -1,6 +1,6 @@
 import type { Take } from '@/domain/model';
 import { isAudible } from '@/domain/silence';
-import { getRangeDurationMs, getTrimRange } from '@/domain/trims';
+import { getTrimmedDurationMs } from '@/domain/trims';
 import { formatDuration } from '@/features/common/formatting';
 
 /** A shorter duration would be formatted as "0.0s". */
@@ -8,7 +8,7 @@ const MIN_REPORTED_DURATION_MS = 50;
 
 /** Says what the trim removes, or why it removes nothing. `levelsDb` is empty while the levels are unknown. */
 export function describeTrim(take: Take, levelsDb: readonly number[]): string {
-  const removedMs = take.durationMs - getRangeDurationMs(getTrimRange(take));
+  const removedMs = take.durationMs - getTrimmedDurationMs(take);
   if (removedMs >= MIN_REPORTED_DURATION_MS) {
     return `${formatDuration(removedMs)} ${take.trimMode === 'auto' ? 'of silence removed' : 'trimmed by you'}`;
   }

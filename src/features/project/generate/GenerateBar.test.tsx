@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { subscribeOnPaywall } from '../../../../tests/screens/exportScreens';
 import { pressButton } from '../../../../tests/screens/pressButton';
 import { advanceTimers } from '../../../../tests/screens/renderApp';
 import { renderProjectScreen } from '../../../../tests/screens/renderProjectScreen';
@@ -36,8 +37,7 @@ describe('custom size', () => {
     await renderProjectScreen();
 
     await pressButton('Other');
-    await pressButton(/^Subscribe/);
-    await pressButton(/^Continue/);
+    await subscribeOnPaywall();
 
     expect(screen.getByRole('heading', { name: 'Batch size' })).toBeOnTheScreen();
   });

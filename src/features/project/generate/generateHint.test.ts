@@ -1,8 +1,8 @@
-import { createTestProject } from '../../../../tests/createTestProject';
+import { createTestProject, type TestProjectOptions } from '../../../../tests/createTestProject';
 import { getCombinationCounts } from '../combinationCounts';
 import { findGenerateHint } from './generateHint';
 
-function findHint(projectOptions: Parameters<typeof createTestProject>[0], missingTakeIds: string[] = []) {
+function findHint(projectOptions: TestProjectOptions, missingTakeIds: string[] = []) {
   const project = createTestProject(projectOptions);
   return findGenerateHint(project, getCombinationCounts(project), missingTakeIds);
 }

@@ -72,7 +72,7 @@ describe('progress', () => {
 });
 
 describe('failures', () => {
-  it('names a failed file with its cause, and imports the other one', async () => {
+  it('names a failed file with its cause', async () => {
     const { mediaProcessor } = await renderPart({ selection: ['song.mp4', 'b.mov'] });
     mediaProcessor.controls.probe.failNext(new MediaError('no-video', 'Injected failure'));
 
@@ -80,6 +80,14 @@ describe('failures', () => {
 
     expect(screen.getByText('song.mp4')).toBeOnTheScreen();
     expect(screen.getByText('It has no picture.')).toBeOnTheScreen();
+  });
+
+  it('imports the file after a failed one', async () => {
+    const { mediaProcessor } = await renderPart({ selection: ['song.mp4', 'b.mov'] });
+    mediaProcessor.controls.probe.failNext(new MediaError('no-video', 'Injected failure'));
+
+    await pressButton('Add takes to Hook');
+
     expect(screen.getByText('1 take')).toBeOnTheScreen();
   });
 
@@ -148,12 +156,11 @@ describe('denied permission', () => {
 
   it('opens the system settings through "Open Settings"', async () => {
     const services = await renderPart();
-    const openSystemSettings = jest.spyOn(services, 'openSystemSettings');
     services.photoLibrary.setPermission('denied');
     await pressButton('Add takes to Hook');
 
     await pressButton('Open Settings');
 
-    expect(openSystemSettings).toHaveBeenCalledTimes(1);
+    expect(services.controls.openSystemSettings.calls).toHaveLength(1);
   });
 });

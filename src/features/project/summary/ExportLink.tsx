@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Download from 'lucide-react-native/icons/download';
@@ -12,29 +11,19 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { getPendingJobs } from '@/domain/exportJobs';
 import type { Project } from '@/domain/model';
 import { formatCount } from '@/features/common/formatting';
+import { useExportLink } from '@/features/common/useExportLink';
 import { useAppState } from '@/features/runtime/useAppState';
-import { useRuntime } from '@/features/runtime/useRuntime';
+import { selectExportPercentage } from '@/store/selectors';
 import { colors } from '@/theme/colors';
-import { resumeExports } from '@/workflows/exporting/exportCommands';
 
 import { countUnfinishedJobs } from '../countUnfinishedJobs';
 import { LinkRow } from './LinkRow';
 
 /** Leads to Export Progress. `project` has a pending or a failed job. */
 export function ExportLink({ project }: { project: Project }): ReactElement {
-  const runtime = useRuntime();
-  const isPaused = useAppState((state) => state.pausedProjectIds.includes(project.id));
+  const { isPaused, openProgress, resumeExport } = useExportLink(project.id);
   const jobCount = project.exportJobs.length;
   const pendingCount = getPendingJobs(project).length;
-
-  function openProgress(): void {
-    router.navigate(`/project/${project.id}/export`);
-  }
-
-  function resumeExport(): void {
-    resumeExports(runtime, project.id);
-    openProgress();
-  }
 
   if (pendingCount === 0) {
     return (
@@ -83,9 +72,7 @@ export function ExportLink({ project }: { project: Project }): ReactElement {
 
 /** The only component of the Project screen that re-renders on an export progress event. */
 function ExportProgressLine({ projectId }: { projectId: string }): ReactElement {
-  const percentage = useAppState((state) =>
-    Math.floor((state.exportProgressByProjectId[projectId]?.fraction ?? 0) * 100),
-  );
+  const percentage = useAppState((state) => selectExportPercentage(state, projectId));
   return (
     <View className="flex-row items-center gap-2">
       <ProgressBar fraction={percentage / 100} className="flex-1" />

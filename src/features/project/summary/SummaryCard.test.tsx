@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { FIVE_EXPORTED_CODES } from '../../../../tests/screens/exportScreens';
 import { pressButton } from '../../../../tests/screens/pressButton';
 import { renderProjectScreen } from '../../../../tests/screens/renderProjectScreen';
-
-const FIVE_CODES = ['H1-D1-C1', 'H2-D1-C1', 'H3-D1-C1', 'H4-D1-C1', 'H5-D1-C1'];
 
 describe('counts', () => {
   it('subtracts exported combinations from the remaining count', async () => {
@@ -27,7 +26,7 @@ describe('export allowance', () => {
   });
 
   it('opens the Paywall from a used-up allowance', async () => {
-    const { getPathname } = await renderProjectScreen({ exportedCodes: FIVE_CODES });
+    const { getPathname } = await renderProjectScreen({ exportedCodes: FIVE_EXPORTED_CODES });
 
     await pressButton('No free exports left');
 
@@ -35,7 +34,7 @@ describe('export allowance', () => {
   });
 
   it('shows Pro in place of the allowance', async () => {
-    await renderProjectScreen({ exportedCodes: FIVE_CODES }, { isPro: true });
+    await renderProjectScreen({ exportedCodes: FIVE_EXPORTED_CODES }, { isPro: true });
 
     expect(screen.getByText('Pro · unlimited exports')).toBeOnTheScreen();
   });

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Touchable } from '@/components/Touchable';
 import type { Part, Take } from '@/domain/model';
 import { getTakeCode } from '@/domain/takes';
-import { getRangeDurationMs, getTrimRange, isHeavilyTrimmed } from '@/domain/trims';
+import { getTrimmedDurationMs, isHeavilyTrimmed } from '@/domain/trims';
 import { formatDuration } from '@/features/common/formatting';
 import { TakeTile } from '@/features/common/TakeTile';
 import { useAppState } from '@/features/runtime/useAppState';
@@ -28,7 +28,7 @@ export function TakeButton({ take, part, isSelected, onTrim, onShowOptions }: Ta
   const isPinned = take.selection === 'pinned';
   const label = compact([
     `Take ${getTakeCode(part, take)}`,
-    formatDuration(getRangeDurationMs(getTrimRange(take))),
+    formatDuration(getTrimmedDurationMs(take)),
     isMissing && 'video missing',
     isHeavilyTrimmed(take) && 'heavily trimmed',
     isPinned && 'pinned',

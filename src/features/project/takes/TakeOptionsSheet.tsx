@@ -11,7 +11,7 @@ import { Sheet } from '@/components/Sheet';
 import { getExportedCombinations } from '@/domain/combinations';
 import type { Project, Take, TakeSelection } from '@/domain/model';
 import { getRecord } from '@/domain/records';
-import { getRangeDurationMs, getTrimRange, isHeavilyTrimmed } from '@/domain/trims';
+import { getTrimmedDurationMs, isHeavilyTrimmed } from '@/domain/trims';
 import { formatTakeName } from '@/features/common/formatTakeName';
 import { formatCount, formatDuration } from '@/features/common/formatting';
 import { TakeThumbnail } from '@/features/common/TakeThumbnail';
@@ -37,7 +37,7 @@ function describeTake(project: Project, take: Take): string {
     takeIds.includes(take.id),
   ).length;
   const usageText = exportCount === 0 ? 'not exported yet' : `used in ${formatCount(exportCount, 'export')}`;
-  const keptDurationMs = getRangeDurationMs(getTrimRange(take));
+  const keptDurationMs = getTrimmedDurationMs(take);
   return `${formatDuration(keptDurationMs)} of ${formatDuration(take.durationMs)} · ${usageText}`;
 }
 

@@ -1,6 +1,6 @@
 import type { Project } from '@/domain/model';
 import { getPartTakes, getTakeCode } from '@/domain/takes';
-import { getRangeDurationMs, getTrimRange } from '@/domain/trims';
+import { getTrimmedDurationMs } from '@/domain/trims';
 import { formatDuration } from '@/features/common/formatting';
 import { sizes } from '@/theme/dimensions';
 import { maxFontScales } from '@/theme/typography';
@@ -18,7 +18,7 @@ const LABEL_SPACING = 15;
 function getLongestLabelLength(project: Project): number {
   const labels = project.parts.flatMap((part) =>
     getPartTakes(project, part.id).map(
-      (take) => getTakeCode(part, take) + formatDuration(getRangeDurationMs(getTrimRange(take))),
+      (take) => getTakeCode(part, take) + formatDuration(getTrimmedDurationMs(take)),
     ),
   );
   return Math.max(0, ...labels.map((label) => label.length));
