@@ -1,13 +1,11 @@
 import { compact } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getTintColor } from '@/theme/colors';
 
 import { AppText } from './AppText';
-import { IconButton } from './IconButton';
 import { mergeClassNames } from './mergeClassNames';
 import { STYLES_BY_TONE, type Tone } from './tones';
 import { Touchable } from './Touchable';
@@ -21,7 +19,6 @@ interface NoticeProps {
   isAnnounced?: boolean;
   icon?: LucideIcon;
   action?: { label: string; onPress: () => void };
-  onDismiss?: () => void;
   className?: string;
 }
 
@@ -33,7 +30,6 @@ export function Notice({
   isAnnounced,
   icon,
   action,
-  onDismiss,
   className,
 }: NoticeProps): ReactElement {
   const { color, icon: toneIcon } = STYLES_BY_TONE[tone];
@@ -43,11 +39,7 @@ export function Notice({
 
   return (
     <View
-      className={mergeClassNames(
-        'flex-row items-start rounded-control pl-3.5',
-        !onDismiss && 'pr-3.5',
-        className,
-      )}
+      className={mergeClassNames('flex-row items-start rounded-control px-3.5', className)}
       style={{ backgroundColor: getTintColor(color) }}
     >
       <View className="h-touch justify-center pr-2.5">
@@ -69,7 +61,6 @@ export function Notice({
           </Touchable>
         )}
       </View>
-      {onDismiss && <IconButton icon={X} label="Dismiss" variant="subtle" onPress={onDismiss} />}
     </View>
   );
 }

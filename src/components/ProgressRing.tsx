@@ -15,13 +15,25 @@ import { getProgressAccessibilityProps } from './progressAccessibility';
 
 const AnimatedCircle = createAnimatedComponent(Circle);
 
+// In points.
+const DIAMETER = 84;
+const STROKE_WIDTH = 7;
+const RADIUS = (DIAMETER - STROKE_WIDTH) / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+
+const CIRCLE_PROPS = {
+  cx: DIAMETER / 2,
+  cy: DIAMETER / 2,
+  r: RADIUS,
+  strokeWidth: STROKE_WIDTH,
+  fill: 'none',
+};
+
 interface ProgressRingProps {
   /** From 0 to 1. */
   fraction: number;
   label: string;
   color?: string;
-  /** The outer diameter in points. */
-  size?: number;
   /** Centred inside the ring. */
   children?: ReactNode;
 }
@@ -30,26 +42,21 @@ export function ProgressRing({
   fraction,
   label,
   color = colors.accent,
-  size = 84,
   children,
 }: ProgressRingProps): ReactElement {
-  const strokeWidth = size / 12;
-  const radius = (size - strokeWidth) / 2;
-  const circumference = 2 * Math.PI * radius;
-  const circleProps = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
-  const dashOffset = useDerivedValue(() => withTiming(circumference * (1 - fraction), timings.change));
+  const dashOffset = useDerivedValue(() => withTiming(CIRCUMFERENCE * (1 - fraction), timings.change));
   const arcProps = useAnimatedProps(() => ({ strokeDashoffset: dashOffset.get() }));
 
   return (
-    <View {...getProgressAccessibilityProps(label, fraction)} style={{ width: size, height: size }}>
+    <View {...getProgressAccessibilityProps(label, fraction)} style={{ width: DIAMETER, height: DIAMETER }}>
       <View style={{ transform: [{ rotate: '-90deg' }] }}>
-        <Svg width={size} height={size}>
-          <Circle {...circleProps} stroke={colors.border} />
+        <Svg width={DIAMETER} height={DIAMETER}>
+          <Circle {...CIRCLE_PROPS} stroke={colors.border} />
           <AnimatedCircle
-            {...circleProps}
+            {...CIRCLE_PROPS}
             stroke={color}
             strokeLinecap="round"
-            strokeDasharray={circumference}
+            strokeDasharray={CIRCUMFERENCE}
             animatedProps={arcProps}
           />
         </Svg>

@@ -12,7 +12,6 @@ interface CombinationCodeProps {
   code: string;
   /** The project's current parts. The take code of a deleted part is drawn in the secondary text colour. */
   parts: readonly Part[];
-  numberOfLines?: number;
   className?: string;
 }
 
@@ -23,18 +22,9 @@ function getTakeCodeColor(takeCode: string, parts: readonly Part[]): string {
 }
 
 /** Wraps after a hyphen. */
-export function CombinationCode({
-  code,
-  parts,
-  numberOfLines,
-  className,
-}: CombinationCodeProps): ReactElement {
+export function CombinationCode({ code, parts, className }: CombinationCodeProps): ReactElement {
   return (
-    <AppText
-      variant="code"
-      numberOfLines={numberOfLines}
-      className={mergeClassNames('shrink text-secondary', className)}
-    >
+    <AppText variant="code" className={mergeClassNames('shrink text-secondary', className)}>
       {code.split('-').map((takeCode, index) => (
         <Fragment key={takeCode}>
           {index > 0 && '-'}

@@ -12,7 +12,7 @@ import { navigateBack } from '@/features/navigation/navigateBack';
 interface PlayerHeaderProps {
   code: string;
   parts: readonly Part[];
-  caption?: string;
+  caption: string;
   /** Drawn above the code. */
   children?: ReactNode;
 }
@@ -29,13 +29,11 @@ export function PlayerHeader({ code, parts, caption, children }: PlayerHeaderPro
             <View className="max-w-full rounded-thumbnail bg-background/90 px-2.5 py-[7px]">
               <CombinationCode code={code} parts={parts} />
             </View>
-            {caption !== undefined && (
-              <View className="rounded-thumbnail bg-background/70 px-2.5 py-[7px]">
-                <AppText variant="captionStrong" isTabular isCompact>
-                  {caption}
-                </AppText>
-              </View>
-            )}
+            <View className="rounded-thumbnail bg-background/70 px-2.5 py-[7px]">
+              <AppText variant="captionStrong" isTabular isCompact>
+                {caption}
+              </AppText>
+            </View>
           </View>
           <IconButton icon={X} label="Close" variant="overlay" onPress={navigateBack} />
         </View>

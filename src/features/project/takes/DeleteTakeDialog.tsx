@@ -17,11 +17,9 @@ interface DeleteTakeDialogProps {
   take: Take;
   /** Called for both buttons. */
   onClose: () => void;
-  /** Called in the same event as the deletion, so the caller never renders without its take. */
-  onDeleted?: () => void;
 }
 
-export function DeleteTakeDialog({ project, take, onClose, onDeleted }: DeleteTakeDialogProps): ReactElement {
+export function DeleteTakeDialog({ project, take, onClose }: DeleteTakeDialogProps): ReactElement {
   const runtime = useRuntime();
   const showToast = useToast();
   const takeCode = getTakeCode(getRecord(project.parts, take.partId), take);
@@ -30,7 +28,6 @@ export function DeleteTakeDialog({ project, take, onClose, onDeleted }: DeleteTa
     onClose();
     deleteTake(runtime, project.id, take.id);
     showToast(`Take ${takeCode} deleted`);
-    onDeleted?.();
   }
 
   return (

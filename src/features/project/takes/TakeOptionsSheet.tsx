@@ -29,7 +29,6 @@ interface TakeOptionsSheetProps {
   onClose: () => void;
   /** Omit to hide the Trim option. */
   onTrim?: () => void;
-  onDeleted?: () => void;
 }
 
 function describeTake(project: Project, take: Take): string {
@@ -42,13 +41,7 @@ function describeTake(project: Project, take: Take): string {
 }
 
 /** The options sheet of a take, and the delete dialog that follows it. */
-export function TakeOptionsSheet({
-  project,
-  take,
-  onClose,
-  onTrim,
-  onDeleted,
-}: TakeOptionsSheetProps): ReactElement {
+export function TakeOptionsSheet({ project, take, onClose, onTrim }: TakeOptionsSheetProps): ReactElement {
   const runtime = useRuntime();
   const isMissing = useAppState((state) => state.missingTakeIds.includes(take.id));
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -66,7 +59,7 @@ export function TakeOptionsSheet({
   }
 
   if (isConfirmingDeletion) {
-    return <DeleteTakeDialog project={project} take={take} onClose={onClose} onDeleted={onDeleted} />;
+    return <DeleteTakeDialog project={project} take={take} onClose={onClose} />;
   }
 
   const header = (
