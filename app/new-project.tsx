@@ -1,1 +1,1 @@
-export { NewProjectSheet as default } from '@/features/projects/NewProjectSheet';
+export { NewProjectSheet as default } from '@/features/projectList/NewProjectSheet';

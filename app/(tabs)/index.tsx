@@ -1,1 +1,1 @@
-export { ProjectListScreen as default } from '@/features/projects/ProjectListScreen';
+export { ProjectListScreen as default } from '@/features/projectList/ProjectListScreen';

@@ -26,3 +26,8 @@ export function getJobClips(project: Project, job: ExportJob): Clip[] {
     return take ? { takeId, fileUri: take.fileUri, ...trimRange } : [];
   });
 }
+
+/** Counts the queued, running and failed export jobs. */
+export function countUnfinishedJobs(project: Project): number {
+  return project.exportJobs.filter(({ status }) => status !== 'completed').length;
+}

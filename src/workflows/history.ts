@@ -1,9 +1,12 @@
 import { updateExport } from '@/domain/exportOutcomes';
-import type { ExportRecord } from '@/domain/model';
+import { createSlug } from '@/domain/fileNames';
+import { createHistoryCsv } from '@/domain/historyCsv';
+import type { ExportRecord, Project } from '@/domain/model';
 
 import { isDiskFull } from './diskSpace';
 import { confirmSave } from './exporting/exportFiles';
 import type { Runtime } from './runtime';
+import { shareText, type ShareResult } from './sharing';
 
 export type SaveExportResult = 'saved' | 'permission-denied' | 'missing' | 'no-space' | 'save-failed';
 
@@ -59,4 +62,8 @@ export function updateExportResults(
   results: Partial<ExportResults>,
 ): void {
   runtime.projectWriter.editProject(projectId, (project) => updateExport(project, exportId, results));
+}
+
+export function shareHistoryCsv(runtime: Runtime, project: Project): Promise<ShareResult> {
+  return shareText(runtime, `${createSlug(project.name)}_history.csv`, createHistoryCsv(project), 'text/csv');
 }

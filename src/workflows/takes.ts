@@ -31,6 +31,10 @@ export function setTakeSelection(
   );
 }
 
+export function pinOnlyTake(runtime: Runtime, projectId: string, takeId: string): void {
+  runtime.projectWriter.editProject(projectId, (project) => selectionRules.pinOnlyTake(project, takeId));
+}
+
 export function clearTakeSelection(runtime: Runtime, projectId: string): void {
   runtime.projectWriter.editProject(projectId, selectionRules.clearTakeSelection);
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../screens/pressButton';
-import { renderProjectScreen } from '../screens/renderProjectScreen';
+import { renderProjectScreen } from '../screens/projectScreen';
 
 it('acceptance check 2: five takes in each default part show "5 × 5 × 5 = 125"', async () => {
   const { services } = await renderProjectScreen({ takeCounts: [0, 0, 0] });

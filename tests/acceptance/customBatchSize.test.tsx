@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { pressButton } from '../screens/pressButton';
-import { renderProjectScreen } from '../screens/renderProjectScreen';
+import { renderProjectScreen } from '../screens/projectScreen';
 
 it('acceptance check 9: with Pro, Other and 37 give 37 candidates', async () => {
   const { getPathname } = await renderProjectScreen({}, { isPro: true });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../screens/pressButton';
-import { renderProjectScreen } from '../screens/renderProjectScreen';
+import { renderProjectScreen } from '../screens/projectScreen';
 
 it('acceptance check 11: without photo permission, Add takes shows the explanation with "Open Settings"', async () => {
   const { services } = await renderProjectScreen({ takeCounts: [0, 0, 0] });

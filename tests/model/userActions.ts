@@ -4,12 +4,11 @@ import { generateBatch, regenerateCandidate, removeCandidate } from '@/workflows
 import { purchasePro, restorePurchases } from '@/workflows/entitlement';
 import { startBatchPreparation } from '@/workflows/exporting/batchPreparation';
 import * as exportCommands from '@/workflows/exporting/exportCommands';
-import { saveExportToPhotos, updateExportResults } from '@/workflows/history';
+import { saveExportToPhotos, shareHistoryCsv, updateExportResults } from '@/workflows/history';
 import { dismissImportFailures, pickTakes } from '@/workflows/importing/importTakes';
 import * as parts from '@/workflows/parts';
 import * as projects from '@/workflows/projects';
 import { clearRenderCache } from '@/workflows/renderCache';
-import { pinOnlyTake, shareHistoryCsv } from '@/workflows/results';
 import type { Runtime } from '@/workflows/runtime';
 import { shareVideos } from '@/workflows/sharing';
 import { checkTakeFiles } from '@/workflows/takeFiles';
@@ -87,7 +86,7 @@ export const USER_ACTIONS = {
   resetTrim: ({ runtime, project, take }) => take && takes.resetTakeTrim(runtime, project.id, take.id),
   selectTake: ({ runtime, project, take, pickElement }) =>
     take && takes.setTakeSelection(runtime, project.id, take.id, pickElement(['pinned', 'skipped'])),
-  pinOnlyTake: ({ runtime, project, take }) => take && pinOnlyTake(runtime, project.id, take.id),
+  pinOnlyTake: ({ runtime, project, take }) => take && takes.pinOnlyTake(runtime, project.id, take.id),
   clearTakeSelection: ({ runtime, project }) => takes.clearTakeSelection(runtime, project.id),
   deleteTake({ device, runtime, project, take }) {
     if (take) {

@@ -1,6 +1,6 @@
 import {
   formatBytes,
-  formatClockTime,
+  formatTimeOfDay,
   formatCompactNumber,
   formatCount,
   formatDuration,
@@ -69,7 +69,7 @@ it.each([
 });
 
 it('formats a clock time in the local time zone', () => {
-  expect(formatClockTime(new Date('2026-03-14T18:02').toISOString())).toBe('18:02');
+  expect(formatTimeOfDay(new Date('2026-03-14T18:02').toISOString())).toBe('18:02');
 });
 
 it('formats video settings with the display name of the codec', () => {

@@ -2,6 +2,7 @@ import { differenceInCalendarDays, format, isSameYear } from 'date-fns';
 import prettyBytes from 'pretty-bytes';
 
 import { CODEC_LABELS, type VideoSettings } from '@/domain/exportSettings';
+import type { Part, Take } from '@/domain/model';
 
 const COMPACT_SUFFIXES = ['K', 'M', 'B', 'T'];
 
@@ -63,11 +64,16 @@ export function formatRelativeDay(timestamp: string, now: Date): string {
 }
 
 /** An ISO timestamp → "18:02" in the local time zone. */
-export function formatClockTime(timestamp: string): string {
+export function formatTimeOfDay(timestamp: string): string {
   return format(timestamp, 'H:mm');
 }
 
 /** "1080p · 30 fps · H.264" */
 export function formatVideoSettings({ resolution, fps, codec }: VideoSettings): string {
   return `${resolution} · ${fps} fps · ${CODEC_LABELS[codec]}`;
+}
+
+/** "Hook · Take 2" */
+export function formatTakeName(part: Part, take: Take): string {
+  return `${part.name} · Take ${take.index}`;
 }

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import type { HistoryEntry } from '@/domain/exportHistory';
 import type { Part } from '@/domain/model';
 import { CombinationCode } from '@/features/common/CombinationCode';
-import { formatClockTime, formatVideoSettings } from '@/features/common/formatting';
+import { formatTimeOfDay, formatVideoSettings } from '@/features/common/formatting';
 import { TakeThumbnail } from '@/features/common/TakeThumbnail';
 
 import { describeResults, SAVE_STATUS_TEXTS } from './describeExport';
@@ -47,7 +47,7 @@ export function HistoryRow({ entry, parts, dayHeading, onOpenOptions }: HistoryR
           <View className="flex-1 gap-0.5">
             <CombinationCode code={combination.code} parts={parts} />
             <AppText variant="caption">
-              {formatClockTime(record.exportedAt)} · {formatVideoSettings(record)}
+              {formatTimeOfDay(record.exportedAt)} · {formatVideoSettings(record)}
             </AppText>
             {record.isPosted && (
               <AppText variant="caption" className="text-success">

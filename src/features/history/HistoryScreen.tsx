@@ -16,7 +16,7 @@ import { formatInteger } from '@/features/common/formatting';
 import { navigateBack } from '@/features/navigation/navigateBack';
 import { ResultsView } from '@/features/results/ResultsView';
 import { useRuntime } from '@/features/runtime/useRuntime';
-import { shareHistoryCsv } from '@/workflows/results';
+import { shareHistoryCsv } from '@/workflows/history';
 
 import { VideoList } from './VideoList';
 

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import type { Part, Take } from '@/domain/model';
-import { formatTakeName } from '@/features/common/formatTakeName';
-import { formatDuration } from '@/features/common/formatting';
+import { formatDuration, formatTakeName } from '@/features/common/formatting';
 import { getPartColor } from '@/theme/colors';
 
 const PILL_CLASS_NAME = 'flex-row items-center gap-1.5 rounded-full bg-background/70 px-2.5 py-1';

@@ -18,8 +18,8 @@ import { UnavailableVideoScreen } from '@/features/playback/UnavailableVideoScre
 import { useLoopPlayback } from '@/features/playback/useLoopPlayback';
 import { VideoFrame } from '@/features/playback/VideoFrame';
 
+import { PlaybackSlider } from './PlaybackSlider';
 import { PlayerHeader } from './PlayerHeader';
-import { SeekBar } from './SeekBar';
 
 interface ExportPlayerProps {
   entry: HistoryEntry;
@@ -63,7 +63,7 @@ export function ExportPlayer({
             explanations={{ unplayable: 'This phone can’t play this video here. You can still share it.' }}
           />
           <PlayerHeader code={combination.code} parts={parts} caption={record.resolution} />
-          {durationMs > 0 && <SeekBar playback={playback} durationMs={durationMs} />}
+          {durationMs > 0 && <PlaybackSlider playback={playback} durationMs={durationMs} />}
         </VideoFrame>
       </View>
       <ActionBar className="flex-row border-t-0">

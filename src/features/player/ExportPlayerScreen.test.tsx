@@ -38,7 +38,7 @@ it('continues from the position where the seek bar is released', async () => {
   await renderApp(APP_OPTIONS);
   fireEvent(getAdjustable('Playhead'), 'layout', { nativeEvent: { layout: { width: 300 } } });
 
-  await fireGesture('seek-bar-drag', [{ x: 50 }, { x: 100 }, { x: 200 }, { x: 200 }]);
+  await fireGesture('playback-slider-drag', [{ x: 50 }, { x: 100 }, { x: 200 }, { x: 200 }]);
 
   expect(getVisibleVideo()).toMatchObject({ timeMs: 3000, isPlaying: true });
 });

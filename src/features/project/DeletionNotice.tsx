@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/Notice';
 import { getCandidates } from '@/domain/combinations';
+import { countUnfinishedJobs } from '@/domain/exportJobs';
 import type { Project } from '@/domain/model';
 import { formatCount } from '@/features/common/formatting';
-
-import { countUnfinishedJobs } from './countUnfinishedJobs';
 
 interface DeletionNoticeProps {
   project: Project;

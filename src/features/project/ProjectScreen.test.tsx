@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { getRuntime } from '@/workflows/getRuntime';
 
 import { pressButton } from '../../../tests/screens/pressButton';
-import { renderProjectScreen } from '../../../tests/screens/renderProjectScreen';
+import { renderProjectScreen } from '../../../tests/screens/projectScreen';
 import * as combinationCounts from './combinationCounts';
 
 it.each([

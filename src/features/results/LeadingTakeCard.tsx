@@ -16,7 +16,7 @@ import { getTakeCode } from '@/domain/takes';
 import { formatCompactNumber, formatCount } from '@/features/common/formatting';
 import { TakeTile } from '@/features/common/TakeTile';
 import { useRuntime } from '@/features/runtime/useRuntime';
-import { pinOnlyTake } from '@/workflows/results';
+import { pinOnlyTake } from '@/workflows/takes';
 
 interface LeadingTakeCardProps {
   result: LeadingTake;

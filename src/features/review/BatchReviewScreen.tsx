@@ -13,7 +13,7 @@ import { estimateVideoBytes } from '@/domain/storageEstimates';
 import { getTotalDurationMs } from '@/domain/trims';
 import { formatBytes, formatCount } from '@/features/common/formatting';
 import { useFrozenValue } from '@/features/common/useFrozenValue';
-import { useExportStart } from '@/features/exportProgress/useExportStart';
+import { useExportStart } from '@/features/exporting/useExportStart';
 import { navigateBack } from '@/features/navigation/navigateBack';
 import { useRuntime } from '@/features/runtime/useRuntime';
 import { startBatchPreparation } from '@/workflows/exporting/batchPreparation';

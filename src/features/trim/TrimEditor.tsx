@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { Project, Take } from '@/domain/model';
 import { getRecord } from '@/domain/records';
 import { getTakeClip } from '@/domain/takes';
-import { formatTakeName } from '@/features/common/formatTakeName';
+import { formatTakeName } from '@/features/common/formatting';
 import { ClipView } from '@/features/playback/ClipView';
 import { PagerButtons } from '@/features/playback/PagerButtons';
 import { SourceStatusOverlay } from '@/features/playback/SourceStatusOverlay';

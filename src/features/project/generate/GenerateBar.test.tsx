@@ -2,8 +2,8 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { subscribeOnPaywall } from '../../../../tests/screens/exportScreens';
 import { pressButton } from '../../../../tests/screens/pressButton';
+import { renderProjectScreen } from '../../../../tests/screens/projectScreen';
 import { advanceTimers } from '../../../../tests/screens/renderApp';
-import { renderProjectScreen } from '../../../../tests/screens/renderProjectScreen';
 
 describe('preset sizes', () => {
   it('replaces a waiting batch in one tap', async () => {

@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { MediaError } from '@/services/mediaProcessor';
 
 import { pressButton } from '../../../../tests/screens/pressButton';
+import { getTakeTile, renderProjectScreen } from '../../../../tests/screens/projectScreen';
 import { advanceTimers } from '../../../../tests/screens/renderApp';
-import { getTakeTile, renderProjectScreen } from '../../../../tests/screens/renderProjectScreen';
 
 async function renderPart({ takeCount = 0, selection = ['a.mov'] } = {}) {
   const { services } = await renderProjectScreen({ takeCounts: [takeCount] });

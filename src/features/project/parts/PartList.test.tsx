@@ -1,8 +1,8 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { pressButton } from '../../../../tests/screens/pressButton';
+import { renderProjectScreen } from '../../../../tests/screens/projectScreen';
 import { advanceTimers } from '../../../../tests/screens/renderApp';
-import { renderProjectScreen } from '../../../../tests/screens/renderProjectScreen';
 
 async function fillField(label: string, text: string) {
   await userEvent.paste(screen.getByLabelText(label), text);

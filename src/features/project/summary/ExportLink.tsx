@@ -8,7 +8,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
 import { ProgressBar } from '@/components/ProgressBar';
-import { getPendingJobs } from '@/domain/exportJobs';
+import { countUnfinishedJobs, getPendingJobs } from '@/domain/exportJobs';
 import type { Project } from '@/domain/model';
 import { formatCount } from '@/features/common/formatting';
 import { useExportLink } from '@/features/common/useExportLink';
@@ -16,7 +16,6 @@ import { useAppState } from '@/features/runtime/useAppState';
 import { selectExportPercentage } from '@/store/selectors';
 import { colors } from '@/theme/colors';
 
-import { countUnfinishedJobs } from '../countUnfinishedJobs';
 import { LinkRow } from './LinkRow';
 
 /** Leads to Export Progress. `project` has a pending or a failed job. */

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { FIVE_EXPORTED_CODES } from '../../../../tests/screens/exportScreens';
 import { pressButton } from '../../../../tests/screens/pressButton';
-import { renderProjectScreen } from '../../../../tests/screens/renderProjectScreen';
+import { renderProjectScreen } from '../../../../tests/screens/projectScreen';
 
 describe('counts', () => {
   it('subtracts exported combinations from the remaining count', async () => {

@@ -5,12 +5,12 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { RowGroup } from '@/components/RowGroup';
 import { getCandidates } from '@/domain/combinations';
+import { countUnfinishedJobs } from '@/domain/exportJobs';
 import type { Project } from '@/domain/model';
 import { hasTakeSelection } from '@/domain/takeSelection';
 import { formatInteger } from '@/features/common/formatting';
 
 import type { CombinationCounts } from '../combinationCounts';
-import { countUnfinishedJobs } from '../countUnfinishedJobs';
 import { BatchLink } from './BatchLink';
 import { ExportAllowance } from './ExportAllowance';
 import { ExportLink } from './ExportLink';

@@ -2,11 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createTestProject } from '../../../../tests/createTestProject';
 import { pressButton } from '../../../../tests/screens/pressButton';
-import {
-  getTakeTile,
-  openTakeOptions,
-  renderProjectScreen,
-} from '../../../../tests/screens/renderProjectScreen';
+import { getTakeTile, openTakeOptions, renderProjectScreen } from '../../../../tests/screens/projectScreen';
 
 describe('tiles', () => {
   it('opens the Trim Editor on the tapped take', async () => {

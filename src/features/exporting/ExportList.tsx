@@ -13,8 +13,8 @@ import type { Combination, ExportJob, Project } from '@/domain/model';
 import { useRuntime } from '@/features/runtime/useRuntime';
 import { dismissFailedExports } from '@/workflows/exporting/exportCommands';
 
+import { ExportJobRow, type JobActions } from './ExportJobRow';
 import type { ExportOverview } from './exportOverview';
-import { JobRow, type JobActions } from './JobRow';
 import { VideoRow } from './VideoRow';
 
 interface Heading {
@@ -84,7 +84,7 @@ export function ExportList({ project, overview, actions, header }: ExportListPro
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if ('title' in item) return <ListHeading {...item} />;
-    if ('combinationId' in item) return <JobRow project={project} job={item} actions={actions} />;
+    if ('combinationId' in item) return <ExportJobRow project={project} job={item} actions={actions} />;
     return (
       <VideoRow project={project} combination={item}>
         {blockedCandidates.includes(item) ? (

@@ -18,7 +18,7 @@ import { ProjectCover } from './ProjectCover';
 import { ProjectNameSheet } from './ProjectNameSheet';
 
 /** The options sheet of a project, and the rename sheet or delete dialog that follows it. */
-export function ProjectOptions({
+export function ProjectOptionsSheet({
   project,
   onClose,
 }: {

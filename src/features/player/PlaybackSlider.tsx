@@ -20,13 +20,13 @@ import { colors } from '@/theme/colors';
 const KNOB_SIZE = 14;
 const ACCESSIBILITY_STEP_MS = 1000;
 
-interface SeekBarProps {
+interface PlaybackSliderProps {
   playback: LoopPlayback;
   durationMs: number;
 }
 
 function createScrubGesture(
-  { playback, durationMs }: SeekBarProps,
+  { playback, durationMs }: PlaybackSliderProps,
   trackWidth: SharedValue<number>,
 ): PanGesture {
   const { scrubTo, seekTo } = playback;
@@ -40,7 +40,7 @@ function createScrubGesture(
   }
 
   return Gesture.Pan()
-    .withTestId('seek-bar-drag')
+    .withTestId('playback-slider-drag')
     .minDistance(0)
     .onBegin(movePlayhead)
     .onUpdate(movePlayhead)
@@ -48,7 +48,7 @@ function createScrubGesture(
 }
 
 /** The position, a draggable track and the duration, over the bottom edge of a `VideoFrame`. */
-export function SeekBar({ playback, durationMs }: SeekBarProps): ReactElement {
+export function PlaybackSlider({ playback, durationMs }: PlaybackSliderProps): ReactElement {
   const { timeMs } = playback.player;
   const accessibilityProps = usePlayheadAccessibility(playback, durationMs, ACCESSIBILITY_STEP_MS);
   const trackWidth = useSharedValue(0);

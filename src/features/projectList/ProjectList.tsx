@@ -13,7 +13,7 @@ import { useAppState } from '@/features/runtime/useAppState';
 
 import { hasUnfinishedExport, PendingExportNotice } from './PendingExportNotice';
 import { ProjectCard } from './ProjectCard';
-import { ProjectOptions } from './ProjectOptions';
+import { ProjectOptionsSheet } from './ProjectOptionsSheet';
 
 function ProjectListHeader({ projects }: { projects: readonly Project[] }): ReactElement {
   return (
@@ -55,7 +55,7 @@ export function ProjectList(): ReactElement {
         )}
       />
       {optionsProject && (
-        <ProjectOptions project={optionsProject} onClose={() => setOptionsProjectId(null)} />
+        <ProjectOptionsSheet project={optionsProject} onClose={() => setOptionsProjectId(null)} />
       )}
     </>
   );

@@ -11,7 +11,7 @@ import { selectIsPro } from '@/store/selectors';
 import { colors } from '@/theme/colors';
 
 import type { ExportOverview } from './exportOverview';
-import { SummaryCard } from './SummaryCard';
+import { RingCard } from './RingCard';
 
 interface SummaryContent {
   icon: ReactElement;
@@ -54,8 +54,8 @@ export function IncompleteSummary({ overview }: { overview: ExportOverview }): R
     </ProgressRing>
   );
   return (
-    <SummaryCard ring={ring} title={`${exportedCount} of ${totalCount} exported`}>
+    <RingCard ring={ring} title={`${exportedCount} of ${totalCount} exported`}>
       <AppText variant="caption">{caption}</AppText>
-    </SummaryCard>
+    </RingCard>
   );
 }

@@ -31,13 +31,13 @@ export interface JobActions {
   saveToPhotos: (records: readonly ExportRecord[]) => void;
 }
 
-interface JobRowProps {
+interface ExportJobRowProps {
   project: Project;
   job: ExportJob;
   actions: JobActions;
 }
 
-export function JobRow({ project, job, actions }: JobRowProps): ReactElement {
+export function ExportJobRow({ project, job, actions }: ExportJobRowProps): ReactElement {
   const combination = getRecord(project.combinations, job.combinationId);
   const record = job.status === 'completed' ? findJobExport(project, job) : undefined;
   const { code } = combination;

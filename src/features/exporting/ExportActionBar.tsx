@@ -9,8 +9,8 @@ import { Button } from '@/components/Button';
 import { formatCount } from '@/features/common/formatting';
 import { navigateBack } from '@/features/navigation/navigateBack';
 
+import type { JobActions } from './ExportJobRow';
 import type { ExportOverview } from './exportOverview';
-import type { JobActions } from './JobRow';
 
 type ButtonProps = ComponentProps<typeof Button>;
 

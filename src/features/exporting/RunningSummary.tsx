@@ -7,7 +7,7 @@ import { useAppState } from '@/features/runtime/useAppState';
 import { selectExportPercentage } from '@/store/selectors';
 
 import type { ExportOverview } from './exportOverview';
-import { SummaryCard } from './SummaryCard';
+import { RingCard } from './RingCard';
 
 const MIN_DISPLAYED_TIME_MS = 1000;
 
@@ -47,7 +47,7 @@ export function RunningSummary({ projectId, overview }: RunningSummaryProps): Re
   );
 
   return (
-    <SummaryCard
+    <RingCard
       ring={<OverallRing projectId={projectId} />}
       title={`Video ${jobs.length - pendingCount + 1} of ${jobs.length}`}
     >
@@ -57,6 +57,6 @@ export function RunningSummary({ projectId, overview }: RunningSummaryProps): Re
         <TimeLeft projectId={projectId} />
       )}
       <AppText variant="caption">Keep Takemix open until it finishes</AppText>
-    </SummaryCard>
+    </RingCard>
   );
 }

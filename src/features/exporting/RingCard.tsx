@@ -4,14 +4,14 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 
-interface SummaryCardProps {
+interface RingCardProps {
   ring: ReactElement;
   title: string;
   /** The captions below the title. */
   children: ReactNode;
 }
 
-export function SummaryCard({ ring, title, children }: SummaryCardProps): ReactElement {
+export function RingCard({ ring, title, children }: RingCardProps): ReactElement {
   return (
     <Card className="flex-row items-center gap-4">
       {ring}
