@@ -1,5 +1,8 @@
 import { AUDIO_BITRATE, AUDIO_SAMPLE_RATE, getVideoBitrate, type VideoSettings } from './exportSettings';
 
+/** Phones refuse writes before the reported free space reaches zero. */
+export const FULL_DISK_THRESHOLD_BYTES = 100_000_000;
+
 const SAFETY_FACTOR = 1.2;
 /** Audio segments are stereo PCM with at most 32 bits per sample. */
 const SEGMENT_AUDIO_BITRATE = AUDIO_SAMPLE_RATE * 2 * 32;

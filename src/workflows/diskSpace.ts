@@ -1,7 +1,5 @@
+import { FULL_DISK_THRESHOLD_BYTES } from '@/domain/storageEstimates';
 import type { Services } from '@/services/services';
-
-/** Phones refuse writes before the reported free space reaches zero. */
-const FULL_DISK_THRESHOLD_BYTES = 100_000_000;
 
 /** Classifies a failed write. The file system and the photo library report a full disk only as free text. */
 export async function isDiskFull({ fileStorage, logError }: Services): Promise<boolean> {
