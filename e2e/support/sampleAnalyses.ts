@@ -35,8 +35,9 @@ export async function analyzeSampleTakes() {
     if (await sampleStorage.hasFile(getAnalysisPath(name))) continue;
     const video = { name, uri: path.join(SAMPLE_TAKES_DIRECTORY, name) };
     const analysis = await analyzeVideo({ ...services, mediaProcessor }, video, name);
-    if ('errorCode' in analysis)
+    if ('errorCode' in analysis) {
       throw new Error(`Importing ${name} failed with errorCode ${analysis.errorCode}`);
+    }
     await sampleStorage.writeText(getAnalysisPath(name), JSON.stringify(analysis.analyzedTake));
   }
 }

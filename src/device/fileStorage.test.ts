@@ -33,8 +33,9 @@ jest.mock('expo-file-system', () => {
         return fs.promises.copyFile(this.url, destination.url);
       }
       async move(destination, options) {
-        if (fs.existsSync(destination.url) && !options?.overwrite)
+        if (fs.existsSync(destination.url) && !options?.overwrite) {
           throw new Error('Destination already exists');
+        }
         await fs.promises.rename(this.url, destination.url);
       }
     },

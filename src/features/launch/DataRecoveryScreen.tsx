@@ -34,14 +34,15 @@ export function DataRecoveryScreen({ cause }: { cause: keyof typeof MESSAGES_BY_
 
   async function retryLaunch(): Promise<void> {
     await launchApp(runtime);
-    if (runtime.store.getState().launchStatus !== 'ready')
+    if (runtime.store.getState().launchStatus !== 'ready') {
       showToast('Your projects still won’t open.', 'warning');
+    }
   }
 
   function reportShareResult(result: ShareResult): void {
-    if (result === 'failed')
+    if (result === 'failed') {
       showToast('Couldn’t share the files. Free up some space and try again.', 'danger');
-    else if (result === 'missing') showToast('There are no clips in Takemix to save.', 'info');
+    } else if (result === 'missing') showToast('There are no clips in Takemix to save.', 'info');
   }
 
   return (

@@ -21,8 +21,9 @@ export function ProjectCover({ project, cardWidth }: { project: Project; cardWid
 
   function renderCard(index: number): ReactElement {
     if (index < takes.length) return <TakeThumbnail take={takes[index]} className="w-full rounded-none" />;
-    if (index > 0)
+    if (index > 0) {
       return <View className="flex-1" style={{ backgroundColor: applyOpacity(getPartColor(index), 0.6) }} />;
+    }
     return (
       <View className="flex-1 items-center justify-center bg-border">
         <Clapperboard size={cardWidth * 0.42} color={getPartColor(0)} />

@@ -57,8 +57,9 @@ export function findDragTarget(
     const endOffsetX = getTrackX(handleRange.endMs, scale) - x;
     const startDistance = Math.abs(startOffsetX - HANDLE_WIDTH / 2);
     const endDistance = Math.abs(endOffsetX + HANDLE_WIDTH / 2);
-    if (startDistance <= Math.min(endDistance, GRAB_DISTANCE))
+    if (startDistance <= Math.min(endDistance, GRAB_DISTANCE)) {
       return { bound: 'startMs', offsetX: startOffsetX };
+    }
     if (endDistance <= GRAB_DISTANCE) return { bound: 'endMs', offsetX: endOffsetX };
   }
   const offsetX = getTrackX(playheadMs, scale) - x;

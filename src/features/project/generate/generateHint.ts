@@ -48,8 +48,9 @@ function describeEmptyPool({
   unexported,
 }: CombinationCounts): string | null {
   if (available > 0n) return null;
-  if (availableWithoutSelection > 0n)
+  if (availableWithoutSelection > 0n) {
     return 'This selection has no new combinations. Clear it to generate more.';
+  }
   if (unexported > 0n) return 'The last combinations are queued for export. Add a take to make more.';
   return 'You’ve exported every combination. Add a take to make more.';
 }

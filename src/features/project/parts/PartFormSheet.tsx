@@ -48,8 +48,9 @@ export function PartFormSheet({
   function updateSuggestedCode(newName: string): void {
     const usedCodes = project.parts.map((existingPart) => existingPart.code);
     const isCodeSuggested = !part && code === suggestPartCode(name, usedCodes);
-    if (isCodeSuggested)
+    if (isCodeSuggested) {
       setValue('code', suggestPartCode(newName, usedCodes), { shouldValidate: isSubmitted });
+    }
   }
 
   return (

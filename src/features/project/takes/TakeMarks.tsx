@@ -21,8 +21,9 @@ interface TakeMarksProps {
 /** The state of a take, drawn over its thumbnail. */
 export function TakeMarks({ take, isSelected, isMissing }: TakeMarksProps): ReactElement {
   if (isMissing) return <StatusOverlay icon={VideoOff} label="Missing" color={colors.danger} />;
-  if (take.selection === 'skipped')
+  if (take.selection === 'skipped') {
     return <StatusOverlay icon={EyeOff} label="Skipped" color={colors.foreground} />;
+  }
   return (
     <>
       {take.selection === 'pinned' && (
