@@ -15,7 +15,7 @@ import { COMPUTER_ENCODERS } from '../node/computerEncoders';
 import { createNodeFileStorage } from '../node/nodeFileStorage';
 import { copyWithoutOverwriting } from './outputDirectory';
 
-export interface HeadlessApp {
+interface HeadlessApp {
   runtime: Runtime;
   /** Maps the file name of each export to its name in the output directory. */
   savedFileNames: ReadonlyMap<string, string>;

@@ -5,8 +5,8 @@ import path from 'node:path';
 import { buildSolidVideo, buildTone, generateFixture } from '../../tests/media/fixtures';
 import { probeFile, readLoudness } from '../../tests/media/readMedia';
 import { createTestDirectory } from '../../tests/media/testDirectory';
+import { PROJECT_DIRECTORY } from '../server/directories';
 
-const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 const TAKE_BYTES = fs.readFileSync(
   generateFixture({ video: buildSolidVideo({ seconds: 0.5 }), audio: buildTone({ seconds: 0.5 }) }),
 );

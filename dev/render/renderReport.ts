@@ -12,7 +12,7 @@ import type { TakeImport } from './headlessWorkflows';
 const TAKE_FIELDS = ['durationMs', 'width', 'height', 'hasAudio', 'autoStartMs', 'autoEndMs'] as const;
 
 /** The JSON that `npm run render` prints. */
-export interface RenderReport {
+interface RenderReport {
   takes: ({ code: string; sourcePath: string } & Pick<Take, (typeof TAKE_FIELDS)[number]>)[];
   rejectedTakes: { sourcePath: string; errorCode: ImportErrorCode }[];
   exports: { code: string; fileName: string }[];
@@ -37,8 +37,9 @@ export function createRenderReport(
   }
   for (const record of project.exports) {
     const fileName = savedFileNames.get(record.fileName);
-    if (fileName)
+    if (fileName) {
       report.exports.push({ code: getRecord(project.combinations, record.combinationId).code, fileName });
+    }
   }
   return report;
 }

@@ -39,9 +39,8 @@ export async function measureLevels(
   signal: AbortSignal,
 ): Promise<number[]> {
   const report = await runMeasurement(context, buildArguments, signal);
-  // Rounding down to 0.1 dB keeps stored levels short, and each on its side of the silence threshold.
   return parseValues(report, LEVEL_PATTERN).map((levelDb) =>
-    Number.isFinite(levelDb) ? Math.max(MIN_LEVEL_DB, Math.floor(levelDb * 10) / 10) : MIN_LEVEL_DB,
+    Number.isFinite(levelDb) ? Math.max(MIN_LEVEL_DB, levelDb) : MIN_LEVEL_DB,
   );
 }
 

@@ -4,13 +4,13 @@ import type { MediaProcessor } from '@/services/mediaProcessor';
 import { measureSourceLevels } from './audioMeasurement';
 import { retryOnStorageError } from './execution/failures';
 import { createMediaContexts, type MediaDependencies } from './execution/mediaContext';
-import { EncoderSelector } from './rendering/encoderSelector';
+import { EncoderSelector } from './rendering/EncoderSelector';
 import type { RenderContext } from './rendering/renderContext';
 import { ignoreDecreases } from './rendering/renderProgress';
 import { prepareClipSegments, renderVideo } from './rendering/renderVideo';
-import { SegmentCache } from './rendering/segmentCache';
+import { SegmentCache } from './rendering/SegmentCache';
 import { findClipsWithoutVideoSegment } from './rendering/videoSegments';
-import { SourceCatalog } from './source/sourceCatalog';
+import { SourceCatalog } from './source/SourceCatalog';
 import { writeThumbnail } from './thumbnail';
 
 /** Implements `MediaProcessor` on FFmpeg. See docs/media-pipeline.md. */

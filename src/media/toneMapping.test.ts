@@ -17,8 +17,12 @@ const SKIN_COLOR_ENCODINGS = [
 ];
 
 function generateTaggedFixture(codeValues: string, tags: string) {
-  const video = `${buildSolidVideo()},format=yuv422p10le,geq=${codeValues},setparams=range=tv:${tags}`;
-  return generateFixture({ video, options: '-c:v prores_ks', fileName: 'clip.mov' });
+  const video = `${buildSolidVideo()},format=yuv422p10le,geq=${codeValues}`;
+  return generateFixture({
+    video,
+    options: `-vf setparams=range=tv:${tags} -c:v prores_ks`,
+    fileName: 'clip.mov',
+  });
 }
 
 describe('HDR and wide-gamut takes', () => {

@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { SAMPLE_TAKES_DIRECTORY } from '../../dev/server/directories';
 import { createTestDirectory } from './testDirectory';
 
 interface FixtureOptions {
@@ -23,7 +24,7 @@ const MATRIX_VALUE_OFFSETS = [0, 4, 12, 16];
 const FIXED_POINT_ONE = 0x10000;
 
 export function getSampleTakePath(fileName: string) {
-  return path.join(__dirname, '../../dev/sample-takes', fileName);
+  return path.join(SAMPLE_TAKES_DIRECTORY, fileName);
 }
 
 export function buildSolidVideo({ color = 'gray', size = '72x128', rate = 30, seconds = 0.1 } = {}) {

@@ -54,10 +54,11 @@ export function createMediaHarness({
   const fileStorage = createNodeFileStorage(createTestDirectory(SANDBOX_PREFIX));
   const appLifecycle = createFakeAppLifecycle(platform);
   const commands: (readonly string[])[] = [];
+  const runFfprobe = jest.fn(nodeRunner.runFfprobe);
   const launchProcessor = () =>
     createFfmpegMediaProcessor({
       ffmpegRunner: {
-        runFfprobe: nodeRunner.runFfprobe,
+        runFfprobe,
         runFfmpeg(command, options) {
           commands.push(command);
           return runFfmpeg(command, options);
@@ -97,6 +98,7 @@ export function createMediaHarness({
     fileStorage,
     appLifecycle,
     commands,
+    runFfprobe,
     launchProcessor,
     copyToSandbox,
     importClip,

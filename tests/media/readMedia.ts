@@ -27,7 +27,7 @@ export function probeFile(filePath: string) {
 }
 
 /** Returns the mean luma at the centre of each frame. */
-export function readFrameLumas(filePath: string) {
+function readFrameLumas(filePath: string) {
   const bytes = decodeFile(filePath, [
     '-vf',
     'crop=8:8,extractplanes=y',

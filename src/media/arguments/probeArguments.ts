@@ -20,6 +20,11 @@ export function buildSourceProbeArguments(absolutePath: string, options: readonl
   return [...options, '-show_entries', SOURCE_ENTRIES, '-of', 'json', ...buildSourceInput(absolutePath)];
 }
 
+/** Makes ffmpeg open the decoder of every video and audio stream, and stop at the first frame. */
+export function buildDecoderCheckArguments(absolutePath: string): string[] {
+  return [...buildSourceInput(absolutePath), '-map', '0:v?', '-map', '0:a?', '-t', '0', '-f', 'null', '-'];
+}
+
 /** Prints the first bytes of any file as the hex dump of one packet. */
 export function buildSignatureProbeArguments(absolutePath: string): string[] {
   return [

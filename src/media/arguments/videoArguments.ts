@@ -10,7 +10,7 @@ export interface Encoding extends VideoSettings {
   encoder: VideoEncoder;
 }
 
-export interface SourcePosition {
+interface SourcePosition {
   source: Source;
   startMs: number;
   /** The absolute path of the `lut3d` table, or null when the source needs none. */

@@ -74,8 +74,11 @@ describe('colour conversion', () => {
 
 describe('interlacing', () => {
   it('turns each field into a frame', async () => {
-    const video = `${buildCounterVideo({ rate: 60, seconds: 0.3 })},weave,setfield=tff`;
-    const fixture = generateFixture({ video, options: '-c:v mpeg2video -q:v 1 -flags +ildct+ilme -r 30' });
+    const video = `${buildCounterVideo({ rate: 60, seconds: 0.3 })},weave`;
+    const fixture = generateFixture({
+      video,
+      options: '-vf setfield=tff -c:v mpeg2video -q:v 1 -flags +ildct+ilme -r 30',
+    });
 
     const output = await renderFixture(fixture, { startMs: 100, endMs: 200 }, { fps: 60 });
 

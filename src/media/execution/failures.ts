@@ -1,3 +1,4 @@
+import { FULL_DISK_THRESHOLD_BYTES } from '@/domain/storageEstimates';
 import type { FfmpegResult } from '@/services/ffmpegRunner';
 import type { FileStorage } from '@/services/fileStorage';
 import { MediaError } from '@/services/mediaProcessor';
@@ -6,8 +7,6 @@ import { assertNotAborted } from './cancellation';
 
 const MAX_ATTEMPT_COUNT = 3;
 const MAX_LOG_LENGTH = 2000;
-/** A failure with less free space than this is attributed to the full disk. */
-const MIN_FREE_BYTES = 10_000_000;
 const NO_SPACE_PATTERN = /No space left on device|quota exceeded/i;
 
 /** A cached or temporary file is gone or damaged. Like every storage error, it causes a retry. */
@@ -33,7 +32,7 @@ export function assertSuccess(program: string, { exitCode, log }: FfmpegResult):
 /** Free space is checked too, because the phone library loses the log of FFmpeg's muxer thread. */
 export async function throwIfDiskIsFull(fileStorage: FileStorage, cause: unknown): Promise<void> {
   const freeBytes = await fileStorage.getFreeBytes();
-  if (freeBytes < MIN_FREE_BYTES || NO_SPACE_PATTERN.test(String(cause))) {
+  if (freeBytes < FULL_DISK_THRESHOLD_BYTES || NO_SPACE_PATTERN.test(String(cause))) {
     throw new MediaError('no-space', `a write failed with freeBytes ${freeBytes}`, { cause });
   }
 }

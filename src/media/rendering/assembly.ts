@@ -10,7 +10,7 @@ import { CacheError, isProcessingFailure } from '../execution/failures';
 import { moveOutOfWorkDirectory, runInWorkDirectory } from '../execution/workDirectory';
 import type { RenderContext } from './renderContext';
 import type { RenderProgress } from './renderProgress';
-import type { Segment } from './segmentCache';
+import type { Segment } from './SegmentCache';
 import { verifyOutputStreams } from './verification';
 import { encodeVideo } from './videoEncoding';
 
@@ -84,8 +84,9 @@ async function throwIfSegmentIsMissing(
   cause: unknown,
 ): Promise<void> {
   for (const { path } of segments) {
-    if (!(await segmentCache.hasSegment(path)))
+    if (!(await segmentCache.hasSegment(path))) {
       throw new CacheError(`segment ${path} was deleted during assembly`, { cause });
+    }
   }
 }
 

@@ -7,7 +7,7 @@ import { buildAudioSegmentArguments, buildGainArguments } from '../arguments/aud
 import { getFrameCount } from '../arguments/timing';
 import { getMaxLevelDb, measureLevels, measureSegmentLoudness } from '../audioMeasurement';
 import type { RenderContext } from './renderContext';
-import { getSegmentPath, type CreateSegment, type Segment } from './segmentCache';
+import { getSegmentPath, type CreateSegment, type Segment } from './SegmentCache';
 
 function getOriginalSegment(
   context: RenderContext,

@@ -12,7 +12,7 @@ import { assembleVideo } from './assembly';
 import { getAudioSegment } from './audioSegments';
 import type { RenderContext } from './renderContext';
 import { createRenderProgress } from './renderProgress';
-import type { Segment } from './segmentCache';
+import type { Segment } from './SegmentCache';
 import { findClipsWithoutVideoSegment, getVideoSegment } from './videoSegments';
 
 type ClipSegments = [video: Segment, audio: Segment];

@@ -9,7 +9,7 @@ import {
   type Encoding,
 } from '../arguments/videoArguments';
 import type { EncoderRunOptions, MediaContext } from '../execution/mediaContext';
-import type { Segment } from './segmentCache';
+import type { Segment } from './SegmentCache';
 import { verifyVideoStream } from './verification';
 
 interface EncodeRequest {

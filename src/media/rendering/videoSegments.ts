@@ -11,7 +11,7 @@ import { writeColorTable } from '../colorTable';
 import { isProcessingFailure } from '../execution/failures';
 import type { RunOptions } from '../execution/mediaContext';
 import type { RenderContext } from './renderContext';
-import { getSegmentPath, type CreateSegment, type Segment } from './segmentCache';
+import { getSegmentPath, type CreateSegment, type Segment } from './SegmentCache';
 import { encodeVideo } from './videoEncoding';
 
 function getVideoSegmentPath(clip: Clip, { resolution, fps, encoder }: Encoding): SandboxPath {

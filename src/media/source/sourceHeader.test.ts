@@ -1,3 +1,5 @@
+import fs from 'node:fs';
+
 import {
   buildTone,
   generateFixture,
@@ -63,6 +65,17 @@ describe('unusable files', () => {
     );
 
     await expect(probeFixture(fixture)).rejects.toMatchObject({ code: 'unreadable' });
+  });
+
+  it('refuses a damaged codec header without running ffprobe', async () => {
+    const bytes = fs.readFileSync(generateFixture({ audio: buildTone() }));
+    const aacConfigurationTag = Buffer.from([0x05, 0x80, 0x80, 0x80]);
+    bytes.set([0x17, 0x08], bytes.lastIndexOf(aacConfigurationTag) + aacConfigurationTag.length + 1);
+    const { importClip, runFfprobe } = createMediaHarness();
+
+    const { code } = await importClip(writeFixture('clip.mp4', bytes)).catch((error) => error);
+
+    expect({ code, ffprobeCalls: runFfprobe.mock.calls }).toEqual({ code: 'unreadable', ffprobeCalls: [] });
   });
 
   it('reports a missing file', async () => {

@@ -1,7 +1,11 @@
 import type { SandboxPath } from '@/domain/sandboxPaths';
 import { MediaError, type MediaErrorCode } from '@/services/mediaProcessor';
 
-import { buildSignatureProbeArguments, buildSourceProbeArguments } from '../arguments/probeArguments';
+import {
+  buildDecoderCheckArguments,
+  buildSignatureProbeArguments,
+  buildSourceProbeArguments,
+} from '../arguments/probeArguments';
 import { isProcessingFailure } from '../execution/failures';
 import type { MediaContext } from '../execution/mediaContext';
 import type { ProbeOutput } from '../probeOutput';
@@ -41,6 +45,25 @@ export async function readHeader(
   }
 }
 
+/** When a decoder fails to open, the phone library's ffprobe exits the app's process. Its ffmpeg does not. */
+async function assertDecodersOpen(
+  context: MediaContext,
+  path: SandboxPath,
+  signal: AbortSignal,
+): Promise<void> {
+  try {
+    await context.runFfmpeg(buildDecoderCheckArguments(context.fileStorage.getAbsolutePath(path)), {
+      signal,
+    });
+  } catch (error) {
+    if (!isProcessingFailure(error, signal)) throw error;
+    // ffprobe survives every other failure, such as a codec without a decoder, and finds its cause.
+    if (error.message.includes('Error while opening decoder')) {
+      throw new MediaError('unreadable', `source ${path} has a damaged codec header`, { cause: error });
+    }
+  }
+}
+
 function lacksListedPackets(header: ProbeOutput): boolean {
   const { nb_frames = 0, nb_read_packets = 0 } = selectVideoStream(header);
   return hasSampleTable(header) && nb_read_packets < nb_frames;
@@ -52,6 +75,7 @@ export async function readVerifiedHeader(
   path: SandboxPath,
   signal: AbortSignal,
 ): Promise<ProbeOutput> {
+  await assertDecodersOpen(context, path, signal);
   const header = await readHeader(context, path, signal, ['-count_packets']);
   // A live recording announces no duration, so it is complete wherever it ends.
   if (header.format.duration !== undefined && TRUNCATED_DATA_PATTERN.test(header.log)) {

@@ -5,7 +5,7 @@ import type { Clip } from '@/domain/model';
 import { getSegmentDirectory, type SandboxPath } from '@/domain/sandboxPaths';
 
 import type { MediaContext, RunOptions } from '../execution/mediaContext';
-import { SharedTasks } from '../execution/sharedTasks';
+import { SharedTasks } from '../execution/SharedTasks';
 import { runInWorkDirectory } from '../execution/workDirectory';
 
 /** Increment this when a change to the FFmpeg arguments makes existing segments unusable. */

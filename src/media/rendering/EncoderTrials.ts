@@ -7,7 +7,7 @@ import { buildDecodeProbeArguments } from '../arguments/probeArguments';
 import { buildTrialFrameArguments, type Encoding } from '../arguments/videoArguments';
 import { isProcessingFailure } from '../execution/failures';
 import type { MediaContext } from '../execution/mediaContext';
-import { SharedTasks } from '../execution/sharedTasks';
+import { SharedTasks } from '../execution/SharedTasks';
 import { runInWorkDirectory } from '../execution/workDirectory';
 import { encodeVideo } from './videoEncoding';
 

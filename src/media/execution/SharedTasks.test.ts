@@ -1,4 +1,4 @@
-import { SharedTasks } from './sharedTasks';
+import { SharedTasks } from './SharedTasks';
 
 function createTaskFixture() {
   const sharedTasks = new SharedTasks();

@@ -7,7 +7,7 @@ import type { Encoding } from '../arguments/videoArguments';
 import type { VideoEncoder } from '../encoders';
 import { isProcessingFailure } from '../execution/failures';
 import type { MediaContext } from '../execution/mediaContext';
-import { EncoderTrials } from './encoderTrials';
+import { EncoderTrials } from './EncoderTrials';
 
 /** Chooses among the platform's encoders, by preference, trial result and failures since launch. */
 export class EncoderSelector {

@@ -5,7 +5,7 @@ import { MediaError } from '@/services/mediaProcessor';
 import { buildFirstFrameProbeArguments } from '../arguments/probeArguments';
 import { measureSourceLevels } from '../audioMeasurement';
 import type { MediaContext } from '../execution/mediaContext';
-import { SharedTasks } from '../execution/sharedTasks';
+import { SharedTasks } from '../execution/SharedTasks';
 import type { ProbeOutput } from '../probeOutput';
 import type { Source } from './source';
 import { readHeader, readVerifiedHeader } from './sourceHeader';
@@ -18,8 +18,9 @@ import {
 import { measureTimeline } from './sourceTimeline';
 
 async function assertSourceExists({ fileStorage }: MediaContext, path: SandboxPath): Promise<void> {
-  if (!(await fileStorage.hasFile(path)))
+  if (!(await fileStorage.hasFile(path))) {
     throw new MediaError('source-missing', `source ${path} does not exist`);
+  }
 }
 
 async function describeSource(
