@@ -4,7 +4,7 @@ import { LEVEL_WINDOW_MS } from '@/domain/silence';
 
 import type { Source, SourceAudio } from '../source/source';
 import { escapeFilterValue } from './escaping';
-import { buildSeekedInput, buildTimestampExpression } from './sourceInput';
+import { buildSeekedAudioInput, buildTimestampExpression } from './sourceInput';
 import { alignToFrame, getSampleCount } from './timing';
 
 const SAMPLES_PER_MS = AUDIO_SAMPLE_RATE / 1000;
@@ -75,7 +75,7 @@ export function buildAudioSegmentArguments(
     ...outputFilters,
   ];
   return [
-    buildSeekedInput(source, trimRange.startMs),
+    buildSeekedAudioInput(source, trimRange.startMs),
     ['-map', `0:${source.audio.index}`],
     ['-af', filters.join(',')],
     [...PCM_OUTPUT_ARGUMENTS, outputPath],
@@ -97,7 +97,7 @@ export function buildGainArguments(segmentPath: string, gainDb: number, outputPa
 
 export function buildSourceLevelArguments(source: Source, audio: SourceAudio, reportPath: string): string[] {
   return [
-    buildSeekedInput(source, 0),
+    buildSeekedAudioInput(source, 0),
     ['-map', `0:${audio.index}`],
     buildMeasurementOutput([...buildTimelineFilters(source, 0), ...LEVEL_FILTERS], reportPath),
   ].flat();

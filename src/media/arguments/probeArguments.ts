@@ -22,7 +22,21 @@ export function buildSourceProbeArguments(absolutePath: string, options: readonl
 
 /** Makes ffmpeg open the decoder of every video and audio stream, and stop at the first frame. */
 export function buildDecoderCheckArguments(absolutePath: string): string[] {
-  return [...buildSourceInput(absolutePath), '-map', '0:v?', '-map', '0:a?', '-t', '0', '-f', 'null', '-'];
+  // Frame threads would each decode a frame before the first one is output.
+  return [
+    '-threads',
+    '1',
+    ...buildSourceInput(absolutePath),
+    '-map',
+    '0:v?',
+    '-map',
+    '0:a?',
+    '-t',
+    '0',
+    '-f',
+    'null',
+    '-',
+  ];
 }
 
 /** Prints the first bytes of any file as the hex dump of one packet. */

@@ -35,6 +35,9 @@ const PREROLL_MS = 300;
 const UNINDEXED_DEMUXERS = ['mpegts', 'mpeg'];
 const UNINDEXED_PREROLL_MS = 20_000;
 
+/** Stops stream probing at the first packet. By default FFmpeg decodes several frames. */
+const SHORT_PROBE_ARGUMENTS = ['-probesize', '32'];
+
 export function buildSourceInput(absolutePath: string): string[] {
   return [
     ['-protocol_whitelist', 'file'],
@@ -49,8 +52,18 @@ export function buildSourceInput(absolutePath: string): string[] {
  */
 export function buildSeekedInput(source: Source, startMs: number): string[] {
   const seekMs = startMs - (UNINDEXED_DEMUXERS.includes(source.demuxer) ? UNINDEXED_PREROLL_MS : PREROLL_MS);
-  const seekArguments = seekMs > 0 ? ['-noaccurate_seek', '-ss', formatSeconds(seekMs)] : [];
-  return ['-copyts', ...seekArguments, ...buildSourceInput(source.absolutePath)];
+  const seekArguments =
+    seekMs > 0
+      ? ['-noaccurate_seek', '-seek_timestamp', '1', '-ss', formatSeconds(source.originMs + seekMs)]
+      : [];
+  // An MP4 or QuickTime header describes every stream.
+  const probeArguments = source.demuxer === 'mov' ? SHORT_PROBE_ARGUMENTS : [];
+  return ['-copyts', ...probeArguments, ...seekArguments, ...buildSourceInput(source.absolutePath)];
+}
+
+/** Like `buildSeekedInput`, without the decoding of a video frame that stream probing would do. */
+export function buildSeekedAudioInput(source: Source, startMs: number): string[] {
+  return ['-skip_frame:v', 'all', ...buildSeekedInput(source, startMs)];
 }
 
 /** Returns the `setpts` or `asetpts` expression that moves `startMs` of a seeked input to timestamp 0. */
