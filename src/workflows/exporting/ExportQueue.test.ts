@@ -64,6 +64,17 @@ describe('ExportQueue', () => {
     expect(app.getJobStates()).toEqual(['no-space', 'completed']);
   });
 
+  it('refuses a resumed job whose estimate exceeds the free space', async () => {
+    const pausedProject = createTestProject({ id: 'project-2', queuedCodes: ['H1-D1-C1'] });
+    const app = await createExportRuntime({ otherProjects: [pausedProject] });
+    app.services.fileStorage.setFreeBytes(1_000_000);
+
+    resumeExports(app.runtime, 'project-2');
+    await waitUntilIdle();
+
+    expect(app.getProject('project-2').exportJobs).toMatchObject([{ errorCode: 'no-space' }]);
+  });
+
   it('fails only the video whose take file is missing', async () => {
     const app = await startHeldExport();
     await app.services.fileStorage.deleteDirectory('documents/takes/project-1-H1');

@@ -3,6 +3,8 @@ import type { SandboxPath } from '@/domain/sandboxPaths';
 import type { Services } from '@/services/services';
 import type { QueueEntry } from '@/store/selectors';
 
+import { assertVideoFits } from './storageCheck';
+
 export type RenderOutcome =
   /** `path` is a temporary file. It is deleted when the job leaves the queue, unless it has been moved. */
   | { status: 'rendered'; path: SandboxPath }
@@ -62,12 +64,9 @@ export class JobRenderer {
         reportProgress(1);
         return { status: 'reused', path: job.renderedFileUri };
       }
-      const path = await mediaProcessor.render(
-        getJobClips(project, job),
-        job.settings,
-        reportProgress,
-        signal,
-      );
+      const clips = getJobClips(project, job);
+      await assertVideoFits(this.services, clips, job.settings);
+      const path = await mediaProcessor.render(clips, job.settings, reportProgress, signal);
       return { status: 'rendered', path };
     } catch (error) {
       return { status: 'failed', error };
