@@ -1,11 +1,12 @@
 import { isEqual } from 'es-toolkit';
+import PQueue from 'p-queue';
 
 import { getExportableCandidates } from '@/domain/allowance';
 import { getDistinctClips } from '@/domain/clips';
 import { getCombinationClips } from '@/domain/combinations';
 import { pickExportSettings, type ExportSettings } from '@/domain/exportSettings';
 import { MAX_RENDER_CACHE_BYTES } from '@/domain/limits';
-import type { Clip } from '@/domain/model';
+import type { Clip, Take } from '@/domain/model';
 import { estimateSegmentBytes } from '@/domain/storageEstimates';
 import { getRangeDurationMs } from '@/domain/trims';
 import type { AppState } from '@/store/appStore';
@@ -16,15 +17,18 @@ import type { Runtime } from '../runtime';
 import { findStorageShortage } from './storageCheck';
 
 interface Preparation {
+  /** Empty during an export, which has priority. */
   videos: Clip[][];
+  takes: readonly Take[];
   settings: ExportSettings;
 }
 
 /**
  * Encodes the segments of a project's exportable candidates until the returned function is called.
- * Follows changes of the batch and its settings, and pauses in the background and during exports.
+ * Follows changes of the batch and its settings, and pauses in the background.
  */
 export function startBatchPreparation(runtime: Runtime, projectId: string): () => void {
+  const queue = new PQueue({ concurrency: 1 });
   let isInForeground = true;
   let currentPreparation: Preparation | null = null;
   let abortController = new AbortController();
@@ -34,11 +38,16 @@ export function startBatchPreparation(runtime: Runtime, projectId: string): () =
     if (isEqual(preparation, currentPreparation)) {
       return;
     }
+    // Other candidates, and the export itself, still need most of the segments in progress.
+    if (!hasSameSegmentInputs(preparation, currentPreparation)) {
+      abortController.abort();
+      abortController = new AbortController();
+    }
     currentPreparation = preparation;
-    abortController.abort();
-    abortController = new AbortController();
-    if (preparation) {
-      void prepareSegments(runtime, preparation, abortController.signal);
+    queue.clear();
+    if (preparation && preparation.videos.length > 0) {
+      const { signal } = abortController;
+      void queue.add(() => prepareSegments(runtime, preparation, signal));
     }
   }
 
@@ -62,13 +71,17 @@ export function startBatchPreparation(runtime: Runtime, projectId: string): () =
 
 function selectPreparation(state: AppState, projectId: string): Preparation | null {
   const project = state.projectsById.get(projectId);
-  if (!project || selectRunnableEntries(state).length > 0) {
+  if (!project) {
     return null;
   }
-  const videos = getExportableCandidates(project, selectIsPro(state)).map((candidate) =>
-    getCombinationClips(project, candidate),
-  );
-  return videos.length > 0 ? { videos, settings: pickExportSettings(project) } : null;
+  const candidates =
+    selectRunnableEntries(state).length > 0 ? [] : getExportableCandidates(project, selectIsPro(state));
+  const videos = candidates.map((candidate) => getCombinationClips(project, candidate));
+  return { videos, takes: project.takes, settings: pickExportSettings(project) };
+}
+
+function hasSameSegmentInputs(first: Preparation | null, second: Preparation | null): boolean {
+  return first?.takes === second?.takes && isEqual(first?.settings, second?.settings);
 }
 
 /** A failure is only logged: the export repeats the work and reports it. */
