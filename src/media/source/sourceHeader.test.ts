@@ -104,3 +104,11 @@ describe('files that resemble truncated ones', () => {
     await expect(probeFixture(truncateFixture(recording, 0.8))).resolves.toMatchObject({ width: 144 });
   });
 });
+
+describe('long files', () => {
+  it.each([600, 3600])('reports the whole duration of %i s', async (seconds) => {
+    const fixture = generateFixture({ video: `color=size=16x16:rate=1:duration=${seconds}` });
+
+    expect((await probeFixture(fixture)).durationMs / 1000).toBe(seconds);
+  });
+});

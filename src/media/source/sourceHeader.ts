@@ -1,3 +1,4 @@
+import { MAX_TAKE_DURATION_MS } from '@/domain/limits';
 import type { SandboxPath } from '@/domain/sandboxPaths';
 import { MediaError, type MediaErrorCode } from '@/services/mediaProcessor';
 
@@ -15,6 +16,8 @@ import { hasSampleTable } from './sourceTimeline';
 /** Matches the hex dump of a file that starts as MP4, QuickTime or Matroska. */
 const CONTAINER_SIGNATURE_PATTERN = /ftyp|wide|mdat|1a45 dfa3/;
 const TRUNCATED_DATA_PATTERN = /partial file|ended prematurely/;
+/** A longer file is refused for its duration, so reading the rest would only delay that. */
+const MAX_READ_SECONDS = MAX_TAKE_DURATION_MS / 1000 + 1;
 
 /** FFmpeg falls back to the file extension, so its log is the same for a truncated MP4 and for any text. */
 async function diagnoseOpenFailure(
@@ -76,7 +79,12 @@ export async function readVerifiedHeader(
   signal: AbortSignal,
 ): Promise<ProbeOutput> {
   await assertDecodersOpen(context, path, signal);
-  const header = await readHeader(context, path, signal, ['-count_packets']);
+  const header = await readHeader(context, path, signal, [
+    '-count_packets',
+    '-read_intervals',
+    `%+${MAX_READ_SECONDS}`,
+  ]);
+  if ((header.format.duration ?? 0) > MAX_READ_SECONDS) return header;
   // A live recording announces no duration, so it is complete wherever it ends.
   if (header.format.duration !== undefined && TRUNCATED_DATA_PATTERN.test(header.log)) {
     throw new MediaError(
