@@ -40,10 +40,8 @@ export function buildConcatInput(listPath: string): string[] {
 
 /** `maxLevelDb` is the RMS level of the loudest window of the audio. */
 export function buildAacArguments(maxLevelDb: number): string[] {
-  // Without `-q:a`, the `fast` coder encodes each frame of a clean recording up to six times to use up the
-  // bitrate. At 1.5 it still reaches `AUDIO_BITRATE` on dense sound.
-  const coderArguments = maxLevelDb > MAX_FAST_CODER_LEVEL_DB ? ['twoloop'] : ['fast', '-q:a', '1.5'];
-  return ['-c:a', 'aac', '-b:a', `${AUDIO_BITRATE}`, '-aac_coder', ...coderArguments];
+  const coder = maxLevelDb > MAX_FAST_CODER_LEVEL_DB ? 'twoloop' : 'fast';
+  return ['-c:a', 'aac', '-b:a', `${AUDIO_BITRATE}`, '-aac_coder', coder];
 }
 
 /** Copies the video packets and encodes the audio once, because copied AAC segments click and drift. */
