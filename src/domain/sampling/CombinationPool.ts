@@ -19,11 +19,17 @@ export class CombinationPool {
     this.takeCounts = takesByPart.map((takes) => takes.length);
     this.productSize = multiplyTakeCounts(takesByPart);
 
-    const offsetsByPart = takesByPart.map((takes) => new Map(takes.map((take, offset) => [take.id, offset])));
+    const keysByPart = takesByPart.map(
+      (takes) => new Map(takes.map((take, offset) => [take.id, encodeOffsets([offset])])),
+    );
     for (const { takeIds } of excludedCombinations) {
-      const offsets = takeIds.map((takeId, partIndex) => offsetsByPart[partIndex]?.get(takeId));
-      if (offsets.length === takesByPart.length && offsets.every((offset) => offset !== undefined)) {
-        this.delete(offsets);
+      const key = takeIds.reduce(
+        (prefix, takeId, partIndex) => prefix + (keysByPart[partIndex]?.get(takeId) ?? ''),
+        '',
+      );
+      // A shorter key has a take outside the product.
+      if (takeIds.length === takesByPart.length && key.length === takesByPart.length) {
+        this.excludedKeys.add(key);
       }
     }
   }
