@@ -7,6 +7,14 @@ const isCi = Boolean(process.env.CI);
 // Playwright empties its output directory at start, so each run has its own. Workers inherit the value.
 const runId = (process.env.E2E_RUN_ID ??= String(process.pid));
 
+export const previewServer = {
+  command: 'npm run dev -- --localhost',
+  url: PREVIEW_URL,
+  env: { EXPO_UNSTABLE_HEADLESS: '1' },
+  reuseExistingServer: !isCi,
+  timeout: 180_000,
+};
+
 function createScreenshotProject(width: number, height: number): Project {
   return {
     name: `screenshots-${width}x${height}`,
@@ -43,11 +51,5 @@ export default defineConfig({
     createScreenshotProject(390, 844),
     createScreenshotProject(320, 568),
   ],
-  webServer: {
-    command: 'npm run dev -- --localhost',
-    url: PREVIEW_URL,
-    env: { EXPO_UNSTABLE_HEADLESS: '1' },
-    reuseExistingServer: !isCi,
-    timeout: 180_000,
-  },
+  webServer: previewServer,
 });
