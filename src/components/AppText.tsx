@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { PixelRatio, Platform, Text, type TextProps, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { maxFontScales } from '@/theme/typography';
 
@@ -49,7 +49,12 @@ export function AppText({
   return (
     <Text
       className={mergeClassNames('text-foreground', CLASS_NAMES_BY_VARIANT[variant], className)}
-      style={[isTabular && TABULAR_STYLE, usesFontLineHeight && FONT_LINE_HEIGHT_STYLE, style]}
+      // NativeWind can append the classes to a style array, where memoization would keep the outdated ones.
+      style={StyleSheet.flatten([
+        isTabular && TABULAR_STYLE,
+        usesFontLineHeight && FONT_LINE_HEIGHT_STYLE,
+        style,
+      ])}
       maxFontSizeMultiplier={maxFontScale}
       {...textProps}
     />
