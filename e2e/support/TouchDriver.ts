@@ -1,8 +1,9 @@
-import type { CDPSession, Locator } from '@playwright/test';
+import type { CDPSession, Locator, Page } from '@playwright/test';
 import { delay, invariant } from 'es-toolkit';
 
 const FRAME_DURATION_MS = 16;
 const LONG_PRESS_DURATION_MS = 800;
+const DOUBLE_TAP_INTERVAL_MS = 80;
 /** Longer than the window from which gesture recognizers compute a velocity. */
 const REST_DURATION_MS = 150;
 const SWIPE_DISTANCE = 200;
@@ -32,10 +33,12 @@ async function resolvePoint(target: Target): Promise<Point> {
 
 /** Sends one finger's touch input through the browser's input pipeline. */
 export class TouchDriver {
+  private readonly page: Page;
   private readonly session: CDPSession;
   private point: Point = { x: 0, y: 0 };
 
-  constructor(session: CDPSession) {
+  constructor(page: Page, session: CDPSession) {
+    this.page = page;
     this.session = session;
   }
 
@@ -62,8 +65,16 @@ export class TouchDriver {
     await this.endTouch();
   }
 
+  async doubleTap(target: Target) {
+    await this.startTouch(target);
+    await this.endTouch();
+    await delay(DOUBLE_TAP_INTERVAL_MS);
+    await this.page.touchscreen.tap(this.point.x, this.point.y);
+  }
+
   async startTouch(target: Target) {
     this.point = await resolvePoint(target);
+    await this.page.getByTestId('double-tap-guard').waitFor({ state: 'detached' });
     await this.session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [this.point] });
   }
 

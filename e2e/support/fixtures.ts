@@ -53,6 +53,8 @@ export const test = baseTest.extend<Fixtures>({
     page.on('console', (message) => {
       if (message.type() === 'error') console.error(`Browser console: ${message.text()}`);
     });
+    // Actions wait for the guard to go. Playwright would otherwise retry them, and scroll on each retry.
+    await page.addLocatorHandler(page.getByTestId('double-tap-guard'), async () => undefined);
     await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: getSafeAreaInsets(page) });
 
     const app = new AppDriver(page);
@@ -62,8 +64,8 @@ export const test = baseTest.extend<Fixtures>({
     await fs.rm(app.directories.profileDirectory, { recursive: true, force: true, maxRetries: 5 });
   },
 
-  touch: async ({ cdpSession }, provideFixture) => {
-    await provideFixture(new TouchDriver(cdpSession));
+  touch: async ({ page, cdpSession }, provideFixture) => {
+    await provideFixture(new TouchDriver(page, cdpSession));
   },
 });
 

@@ -3,6 +3,7 @@ import { useEffect, useReducer, type ReactElement, type ReactNode } from 'react'
 import { BackHandler, Platform, View } from 'react-native';
 
 import { ToastOutlet } from '../Toast';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { OverlayDispatchContext } from './overlayContexts';
 import { OverlayLayer } from './OverlayLayer';
 import { reduceOverlays } from './overlayReducer';
@@ -48,6 +49,8 @@ export function OverlayHost({ hasBackSwipe = false, children }: OverlayHostProps
         {entries.map((entry) => (
           <OverlayLayer key={entry.id} entry={entry} isTopmost={entry === topmostEntry} />
         ))}
+        {/* Mounts again when the route gains focus, and when an overlay opens or closes. */}
+        {isFocused && <DoubleTapGuard key={topmostEntry?.id} />}
         {isFocused && <ToastOutlet />}
       </View>
     </OverlayDispatchContext>
