@@ -11,6 +11,7 @@ import { injectFaults } from './injectFaults';
 import { loadCanvasKit } from './loadCanvasKit';
 import { callServer } from './serverClient';
 import { stubAccessibilityEvents } from './stubAccessibilityEvents';
+import { suppressImageDragging } from './suppressImageDragging';
 import { suppressLongPressClicks } from './suppressLongPressClicks';
 
 /** The width, in CSS pixels, that the phone frame and the dev menu need side by side. */
@@ -23,6 +24,7 @@ export async function createPreview(): Promise<ReactElement> {
 
   handlePlayRejections();
   stubAccessibilityEvents();
+  suppressImageDragging();
   suppressLongPressClicks();
   await loadCanvasKit();
   return (

@@ -38,7 +38,13 @@ export function DesktopPreview({ serverInfo }: { serverInfo: ServerInfo }): Reac
 
   return (
     <div className="dev-ui dev-desktop">
-      <div className="dev-phone">{isAppRunning ? <AppFrame /> : <p role="status">Working…</p>}</div>
+      <div className="dev-phone">
+        {isAppRunning ? (
+          <AppFrame />
+        ) : (
+          <p role="status">Preparing the app’s data. This takes a few seconds…</p>
+        )}
+      </div>
       <DevMenu serverInfo={serverInfo} isDisabled={!isAppRunning} onRelaunch={relaunchApp} />
     </div>
   );
