@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ToastProvider } from '@/components/Toast';
+import { ExportEndNotifier } from '@/features/exporting/ExportEndNotifier';
 import { RootStack } from '@/features/navigation/RootStack';
 import { colors } from '@/theme/colors';
 
@@ -22,6 +23,7 @@ export function RootLayout(): ReactElement {
         <ThemeProvider value={NAVIGATION_THEME}>
           <ToastProvider>
             <StatusBar style="light" />
+            <ExportEndNotifier />
             <LaunchGate>
               <RootStack />
             </LaunchGate>
