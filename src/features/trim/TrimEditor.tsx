@@ -61,6 +61,7 @@ export function TrimEditor({ project, partTakes, take, selection }: TrimEditorPr
           <TrimHeader
             title={formatTakeName(part, take)}
             position={selection}
+            takeSelection={take.selection}
             onShowOptions={() => openOverlay('options')}
             onDelete={() => openOverlay('deletion')}
           />

@@ -82,6 +82,20 @@ describe('navigation', () => {
   });
 });
 
+describe('take selection', () => {
+  it.each([
+    ['Use only this take', 'Only this take'],
+    ['Skip in new batches', 'Skipped'],
+  ])('shows the result of "%s" as "%s"', async (optionLabel, expectedText) => {
+    await renderTrimEditor('H1');
+    await pressButton('Take options');
+
+    await pressButton(optionLabel);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
 describe('deletion', () => {
   it.each([
     ['H2', 'H3'],

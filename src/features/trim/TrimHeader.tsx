@@ -6,20 +6,29 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
+import type { TakeSelection } from '@/domain/model';
 import { navigateBack } from '@/features/navigation/navigateBack';
 import type { PagePosition } from '@/features/playback/paging';
 
 import { PageDots } from './PageDots';
+import { SelectionBadge } from './SelectionBadge';
 
 interface TrimHeaderProps {
   title: string;
   position: PagePosition;
+  takeSelection: TakeSelection;
   onShowOptions: () => void;
   onDelete: () => void;
 }
 
 /** Drawn over the top edge of the preview. */
-export function TrimHeader({ title, position, onShowOptions, onDelete }: TrimHeaderProps): ReactElement {
+export function TrimHeader({
+  title,
+  position,
+  takeSelection,
+  onShowOptions,
+  onDelete,
+}: TrimHeaderProps): ReactElement {
   return (
     <>
       <View className="absolute inset-x-3 top-1.5 flex-row items-center gap-2">
@@ -32,6 +41,7 @@ export function TrimHeader({ title, position, onShowOptions, onDelete }: TrimHea
         </View>
         <IconButton icon={Trash} label="Delete take" variant="overlay" onPress={onDelete} />
       </View>
+      <SelectionBadge selection={takeSelection} />
       <IconButton
         icon={Ellipsis}
         label="Take options"
