@@ -5,7 +5,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
@@ -13,6 +13,9 @@ import { useBottomPadding } from '@/components/useBottomPadding';
 import { colors } from '@/theme/colors';
 
 const MIN_BOTTOM_PADDING = 8;
+// iOS has no trait for `tab` or `tablist`. VoiceOver reads the buttons of a `tabbar` as tabs.
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabButtonProps extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
   routeName: string;
@@ -33,7 +36,7 @@ function TabButton({ state, navigation, routeName, label, icon: Icon }: TabButto
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={label}
       aria-selected={isSelected}
       onPress={selectTab}
@@ -51,7 +54,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const paddingBottom = useBottomPadding(MIN_BOTTOM_PADDING);
   return (
     <View
-      role="tablist"
+      accessibilityRole={BAR_ROLE}
       className="flex-row border-t border-border bg-background pt-2"
       style={{ paddingBottom }}
     >

@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { pressButton } from '../../../tests/screens/pressButton';
 import { renderApp } from '../../../tests/screens/renderApp';
@@ -6,9 +7,10 @@ import { renderApp } from '../../../tests/screens/renderApp';
 const url = '/settings';
 
 it('opens from the tab bar', async () => {
+  const tabRole = Platform.select({ android: 'tab', ios: 'button' });
   await renderApp();
 
-  await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await userEvent.press(screen.getByRole(tabRole, { name: 'Settings' }));
 
   expect(await screen.findByText('Free plan')).toBeOnTheScreen();
 });
