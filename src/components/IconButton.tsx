@@ -16,12 +16,12 @@ const STYLES_BY_VARIANT = {
     color: colors.foreground,
   },
   overlay: {
-    className: 'h-touch w-touch rounded-full bg-background/60',
+    className: 'h-touch w-touch rounded-full bg-raised/75',
     iconSize: 22,
     color: colors.foreground,
   },
   overlaySmall: {
-    className: 'h-7 w-7 rounded-full bg-background/60',
+    className: 'h-7 w-7 rounded-full bg-raised/75',
     iconSize: 16,
     color: colors.foreground,
   },

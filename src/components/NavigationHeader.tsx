@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface NavigationHeaderProps {
   title: string;
@@ -14,11 +15,12 @@ interface NavigationHeaderProps {
 }
 
 export function NavigationHeader({ title, subtitle, onBack, actions }: NavigationHeaderProps): ReactElement {
+  const titleVariant = useIsNarrowWindow() ? 'headline' : 'title';
   return (
     <View className="min-h-row flex-row items-center px-2">
       <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
       <View className="flex-1 px-0.5 py-1">
-        <AppText variant="title" role="heading" numberOfLines={1} isCompact>
+        <AppText variant={titleVariant} role="heading" numberOfLines={1} isCompact>
           {title}
         </AppText>
         {subtitle !== undefined && (

@@ -18,6 +18,7 @@ import { radii } from '@/theme/dimensions';
 import { timings } from '@/theme/motion';
 
 import { AppText } from '../AppText';
+import { Divider } from '../Divider';
 import { IconButton } from '../IconButton';
 import { useBottomPadding } from '../useBottomPadding';
 import { OverlayHeadingRefContext, useOverlayProgress } from './overlayContexts';
@@ -110,6 +111,7 @@ export function SheetPanel({ title, header, footer, onClose, children }: SheetPr
             </ScrollView>
           </View>
         </GestureDetector>
+        {footer !== undefined && isScrollable && <Divider />}
         {footer !== undefined && <View className="gap-2 px-gutter pt-4">{footer}</View>}
         <IconButton
           icon={X}
