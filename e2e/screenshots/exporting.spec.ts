@@ -45,7 +45,7 @@ test('export interrupted, then stopped', async ({ app, page }) => {
     jobOverrides: { ...jobOverrides, [CODES[1]]: { status: 'running' } },
   });
   await app.launch({ url, projects: [project], settings: { renderOutcomes: ['hold'] } });
-  await expect(page.getByRole('heading', { name: 'Export paused' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Export interrupted' })).toBeVisible();
   await captureScreenshot(page, 'export-interrupted');
 
   await page.getByRole('button', { name: `Retry ${CODES[1]}` }).tap();

@@ -105,7 +105,7 @@ test('everything posted', async ({ app, page }) => {
 for (const [screenshotName, viewCountsByHook, text] of [
   ['results', VIEW_COUNTS, 'Best hook so far'],
   ['results-too-few', { H1: [900], H2: [4100], H3: [1500] }, 'Too few to tell yet'],
-  ['results-empty', {}, 'Find out which takes work'],
+  ['results-empty', {}, 'Find your best takes'],
 ] as const) {
   test(screenshotName, async ({ app, page }) => {
     await app.launch({ url, projects: [createProject(viewCountsByHook)] });

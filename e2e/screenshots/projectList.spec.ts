@@ -122,7 +122,7 @@ test('rename', async ({ app, page }) => {
 test('delete confirmation', async ({ app, page }) => {
   await app.launch({ projects: createProjects() });
 
-  await chooseOption(page, 'Delete');
+  await chooseOption(page, 'Delete project');
 
   await expect(page.getByRole('button', { name: 'Delete project' })).toBeVisible();
   await captureScreenshot(page, 'projects-delete');
@@ -132,7 +132,7 @@ test('delete confirmation with videos that are not in Photos', async ({ app, pag
   const exportOverrides = Object.fromEntries(CODES.map((code) => [code, { saveStatus: 'not-saved' }]));
   await app.launch({ projects: [createSampleProject({ exportedCodes: CODES, exportOverrides })] });
 
-  await chooseOption(page, 'Delete');
+  await chooseOption(page, 'Delete project');
 
   await expect(page.getByText('5 videos not in Photos will be lost')).toBeVisible();
   await captureScreenshot(page, 'projects-delete-unsaved');

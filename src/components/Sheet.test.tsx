@@ -41,7 +41,7 @@ const isSheetOpen = () => screen.queryByRole('button', { name: 'Rename' }) !== n
 it('hides the screen below from screen readers', async () => {
   await openSheet();
 
-  expect(screen.queryByRole('tab', { name: 'Settings' })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add project' })).not.toBeOnTheScreen();
 });
 
 it('moves the screen reader focus to its heading', async () => {
@@ -53,7 +53,7 @@ it('moves the screen reader focus to its heading', async () => {
 it('moves the screen reader focus to a dialog that replaces it', async () => {
   await openSheet();
 
-  await pressButton('Delete');
+  await pressButton('Delete project');
 
   expect(getFocusedView()).toHaveTextContent(/^Delete “Glow serum launch”/);
 });

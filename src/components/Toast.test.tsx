@@ -8,7 +8,7 @@ import { advanceTimers, renderApp } from '../../tests/screens/renderApp';
 async function showDeletionToast() {
   await renderApp({ projects: [createTestProject()] });
   await pressButton('Options for Glow serum launch');
-  await pressButton('Delete');
+  await pressButton('Delete project');
   await pressButton('Delete project');
 }
 

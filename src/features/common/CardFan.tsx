@@ -8,18 +8,18 @@ const SIDE_ROTATION_DEGREES = 9;
 /** How far the rotation moves a side card's outer corner past its unrotated box, in card widths. */
 const ROTATION_OVERHANG = 0.07;
 
-interface CardFanProps {
+export interface CardFanProps {
   /** The width of the front card in points. */
   cardWidth: number;
   /** The horizontal offset of each side card, in card widths. */
-  spread: number;
+  spread?: number;
   left: ReactNode;
   front: ReactNode;
   right: ReactNode;
 }
 
 /** Three decorative 9:16 cards, with the outer two rotated behind the front one. */
-export function CardFan({ cardWidth, spread, left, front, right }: CardFanProps): ReactElement {
+export function CardFan({ cardWidth, spread = 0.68, left, front, right }: CardFanProps): ReactElement {
   const height = cardWidth / VIDEO_ASPECT_RATIO;
   const cards = [
     { direction: -1, content: left },

@@ -17,7 +17,6 @@ export function FanArtwork({ height, images }: FanArtworkProps): ReactElement {
   return (
     <CardFan
       cardWidth={height * VIDEO_ASPECT_RATIO}
-      spread={0.68}
       left={<Image source={images.left} alt="" style={StyleSheet.absoluteFill} />}
       front={<Image source={images.front} alt="" style={StyleSheet.absoluteFill} />}
       right={<Image source={images.right} alt="" style={StyleSheet.absoluteFill} />}

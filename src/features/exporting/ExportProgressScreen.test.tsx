@@ -116,7 +116,7 @@ describe('after process death', () => {
 
     await relaunchApp('/project/project-1/export');
 
-    expect(screen.getByRole('heading', { name: 'Export paused' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Export interrupted' })).toBeOnTheScreen();
     expect(screen.getByText('Interrupted')).toBeOnTheScreen();
   });
 
@@ -155,7 +155,7 @@ describe('a finished export', () => {
 it('leads to the project when nothing is exporting', async () => {
   const { getPathname } = await renderExportProgress();
 
-  await pressButton('Go to project');
+  await pressButton('Back to project');
 
   expect(getPathname()).toBe('/project/project-1');
 });

@@ -10,6 +10,7 @@ import { NavigationHeader } from '@/components/NavigationHeader';
 import { Screen } from '@/components/Screen';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import type { Project } from '@/domain/model';
+import { ProjectArtwork } from '@/features/common/ProjectArtwork';
 import { useSaveToPhotos } from '@/features/common/useSaveToPhotos';
 import { useShareExports } from '@/features/common/useShareExports';
 import { navigateBack } from '@/features/navigation/navigateBack';
@@ -31,7 +32,7 @@ import { useQueueEnd } from './useQueueEnd';
 
 const TITLES_BY_PHASE: Record<ExportPhase, string> = {
   running: 'Exporting',
-  paused: 'Export paused',
+  paused: 'Export interrupted',
   stopped: 'Export stopped',
   failed: 'Export incomplete',
   finished: 'Export finished',
@@ -81,11 +82,11 @@ export function ExportProgressScreen({ project }: { project: Project }): ReactEl
       <NavigationHeader title={title} subtitle={project.name} onBack={navigateBack} />
       {overview.phase === 'empty' ? (
         <MessageView
-          icon={Download}
+          artwork={<ProjectArtwork project={project} icon={Download} />}
           title="Nothing is exporting"
           body="Generate a batch and tap Export all. Earlier exports are in History."
         >
-          <Button label="Go to project" onPress={() => router.dismissTo(`/project/${project.id}`)} />
+          <Button label="Back to project" onPress={() => router.dismissTo(`/project/${project.id}`)} />
         </MessageView>
       ) : (
         <>

@@ -9,9 +9,8 @@ import { Card } from '@/components/Card';
 import { getCombinationTakes } from '@/domain/combinations';
 import type { ExportJob, Project, Take } from '@/domain/model';
 import { getRecord } from '@/domain/records';
-import { CardFan } from '@/features/common/CardFan';
 import { formatCount, formatVideoSettings } from '@/features/common/formatting';
-import { TakeThumbnail } from '@/features/common/TakeThumbnail';
+import { TakeFan } from '@/features/common/TakeFan';
 import { colors } from '@/theme/colors';
 import { timings } from '@/theme/motion';
 
@@ -37,18 +36,11 @@ export function FinishedSummary({
   overview: { jobs, records },
 }: FinishedSummaryProps): ReactElement {
   const cardWidth = Math.round(useWindowDimensions().height * CARD_WIDTH_PER_WINDOW_HEIGHT);
-  const [frontTake, leftTake = frontTake, rightTake = leftTake] = getCoverTakes(project, jobs);
 
   return (
     <Card className="items-center pt-5">
       <Animated.View entering={FadeInDown.duration(timings.enter.duration)}>
-        <CardFan
-          cardWidth={cardWidth}
-          spread={0.68}
-          left={<TakeThumbnail take={leftTake} className="w-full rounded-none" />}
-          front={<TakeThumbnail take={frontTake} className="w-full rounded-none" />}
-          right={<TakeThumbnail take={rightTake} className="w-full rounded-none" />}
-        />
+        <TakeFan takes={getCoverTakes(project, jobs)} cardWidth={cardWidth} />
       </Animated.View>
       <View className="-mt-6 mb-1">
         <Animated.View entering={ZoomIn.delay(timings.enter.duration)}>

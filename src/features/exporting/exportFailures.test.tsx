@@ -24,7 +24,7 @@ describe('a failed video', () => {
     ['source-missing', 'A take is no longer on this phone'],
     ['failed', 'Rendering didn’t finish'],
     ['save-failed', 'Saving to Photos didn’t work'],
-    ['interrupted', 'The export was interrupted'],
+    ['interrupted', 'Takemix didn’t stay open'],
   ] as const)('explains the error code %s', async (errorCode, expectedText) => {
     await renderFailure(errorCode);
 

@@ -44,8 +44,8 @@ const MESSAGES_BY_ERROR_CODE: Record<ExportErrorCode, FailureMessage> = {
   },
   interrupted: {
     status: 'Interrupted',
-    cause: 'The export was interrupted',
-    advice: 'Retry, and keep Takemix open.',
+    cause: 'Takemix didn’t stay open',
+    advice: 'Tap Retry on the interrupted video.',
   },
 };
 

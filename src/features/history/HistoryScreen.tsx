@@ -13,6 +13,7 @@ import { useToast } from '@/components/Toast';
 import { getExportHistory } from '@/domain/exportHistory';
 import type { Project } from '@/domain/model';
 import { formatInteger } from '@/features/common/formatting';
+import { ProjectArtwork } from '@/features/common/ProjectArtwork';
 import { navigateBack } from '@/features/navigation/navigateBack';
 import { ResultsView } from '@/features/results/ResultsView';
 import { useRuntime } from '@/features/runtime/useRuntime';
@@ -51,14 +52,20 @@ function ShareCsvButton({ project }: { project: Project }): ReactElement {
 
 export function HistoryScreen({ project }: { project: Project }): ReactElement {
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('videos');
+  const showToast = useToast();
   const history = getExportHistory(project);
+
+  function promptForVideo(): void {
+    setTab('videos');
+    showToast('Tap a video, then Views and sales.', 'info');
+  }
 
   if (history.length === 0) {
     return (
       <Screen>
         <NavigationHeader title="History" subtitle={project.name} onBack={navigateBack} />
         <MessageView
-          icon={Film}
+          artwork={<ProjectArtwork project={project} icon={Film} />}
           title="Nothing exported yet"
           body="Every video you export is listed here with its code, so you can tell which takes did best."
         >
@@ -76,13 +83,13 @@ export function HistoryScreen({ project }: { project: Project }): ReactElement {
         onBack={navigateBack}
         actions={<ShareCsvButton project={project} />}
       />
-      <View className="px-gutter pb-2">
+      <View className="px-gutter pb-2 pt-1.5">
         <SegmentedControl label="History view" options={TABS} value={tab} onChange={setTab} />
       </View>
       {tab === 'videos' ? (
         <VideoList project={project} history={history} />
       ) : (
-        <ResultsView project={project} history={history} onShowVideos={() => setTab('videos')} />
+        <ResultsView project={project} history={history} onShowVideos={promptForVideo} />
       )}
     </Screen>
   );

@@ -7,6 +7,7 @@ import { formatCount } from '@/features/common/formatting';
 import type { PaywallReason } from './usePaywall';
 
 const DEFAULT_TITLE = 'Export every combination';
+const NO_BREAK_SPACE = '\u00A0';
 
 export function getPaywallHeading(
   reason?: PaywallReason,
@@ -33,7 +34,7 @@ function describeExportLimit(project: Project): string {
       ? `You’ve used this project’s ${FREE_EXPORT_LIMIT} free exports.`
       : 'Your last free exports are on their way.';
   const candidateCount = getCandidates(project).length;
-  return candidateCount === 0
-    ? limitText
-    : `${limitText}\n${formatCount(candidateCount, 'more video is', 'more videos are')} ready to go.`;
+  if (candidateCount === 0) return limitText;
+  const candidateText = formatCount(candidateCount, 'more video is', 'more videos are');
+  return `${limitText} ${candidateText.replaceAll(' ', NO_BREAK_SPACE)} ready to go.`;
 }

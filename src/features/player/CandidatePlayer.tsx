@@ -44,7 +44,7 @@ export function CandidatePlayer({
     candidate.id,
     takes,
   );
-  const { removeCandidate, regenerateCandidate } = useCandidateActions(project.id);
+  const { removeCandidate, regenerateCandidate } = useCandidateActions(project);
   const activePart = getRecord(project.parts, activeTake.partId);
   const takeCode = getTakeCode(activePart, activeTake);
   useAnnouncement(candidate.code);

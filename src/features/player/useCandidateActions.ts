@@ -1,5 +1,7 @@
 import { playImpactHaptic } from '@/components/haptics';
 import { useToast } from '@/components/Toast';
+import type { Project } from '@/domain/model';
+import { describePoolRemedy } from '@/features/common/describePoolRemedy';
 import { useRuntime } from '@/features/runtime/useRuntime';
 import { regenerateCandidate, removeCandidate } from '@/workflows/batches';
 
@@ -9,14 +11,14 @@ interface CandidateActions {
   regenerateCandidate: (candidateId: string) => void;
 }
 
-export function useCandidateActions(projectId: string): CandidateActions {
+export function useCandidateActions(project: Project): CandidateActions {
   const runtime = useRuntime();
   const showToast = useToast();
   return {
-    removeCandidate: (candidateId) => removeCandidate(runtime, projectId, candidateId),
+    removeCandidate: (candidateId) => removeCandidate(runtime, project.id, candidateId),
     regenerateCandidate: (candidateId) => {
-      if (regenerateCandidate(runtime, projectId, candidateId)) playImpactHaptic();
-      else showToast('No other combinations left. Add takes to get more.', 'warning');
+      if (regenerateCandidate(runtime, project.id, candidateId)) playImpactHaptic();
+      else showToast(`No other combinations left. ${describePoolRemedy(project)}`, 'warning');
     },
   };
 }

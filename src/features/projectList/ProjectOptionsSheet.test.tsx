@@ -29,7 +29,7 @@ it('renames a project', async () => {
 
 it('deletes a project after confirmation', async () => {
   await renderApp({ projects: [createTestProject()] });
-  await chooseOption('Delete');
+  await chooseOption('Delete project');
 
   await pressButton('Delete project');
 
@@ -38,7 +38,7 @@ it('deletes a project after confirmation', async () => {
 
 it('keeps a project when its deletion is cancelled', async () => {
   await renderApp({ projects: [createTestProject()] });
-  await chooseOption('Delete');
+  await chooseOption('Delete project');
 
   await pressButton('Cancel');
 
@@ -52,7 +52,7 @@ it('names the videos that a deletion would lose', async () => {
   });
   await renderApp({ projects: [project] });
 
-  await chooseOption('Delete');
+  await chooseOption('Delete project');
 
   expect(screen.getByText('1 video not in Photos will be lost')).toBeOnTheScreen();
   expect(screen.getByText('H2-D1-C1')).toBeOnTheScreen();
@@ -61,7 +61,7 @@ it('names the videos that a deletion would lose', async () => {
 it('warns that a deletion stops the export of the project', async () => {
   await renderApp({ projects: [createTestProject({ queuedCodes: ['H1-D1-C1'] })] });
 
-  await chooseOption('Delete');
+  await chooseOption('Delete project');
 
   expect(screen.getByText(/Its export will stop/)).toBeOnTheScreen();
 });

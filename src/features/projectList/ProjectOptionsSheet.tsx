@@ -72,7 +72,7 @@ export function ProjectOptionsSheet({
     <Sheet title={project.name} header={header} onClose={onClose}>
       <RowGroup>
         <ListRow label="Rename" icon={Pencil} onPress={() => setStep('rename')} />
-        <ListRow label="Delete" icon={Trash} isDestructive onPress={() => setStep('delete')} />
+        <ListRow label="Delete project" icon={Trash} isDestructive onPress={() => setStep('delete')} />
       </RowGroup>
     </Sheet>
   );

@@ -9,6 +9,9 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FeatureRow } from '@/components/FeatureRow';
 import { Message } from '@/components/Message';
+import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
+import type { Project } from '@/domain/model';
+import { ProjectArtwork } from '@/features/common/ProjectArtwork';
 import { getPartColor } from '@/theme/colors';
 
 const STEPS = [
@@ -16,12 +19,18 @@ const STEPS = [
   {
     icon: ChartColumn,
     title: 'Add views and sales',
-    description: 'Tap a video in History and type them in.',
+    description: 'Tap a video in the list and type them in.',
   },
   { icon: Trophy, title: 'See what wins', description: 'Then make more with your best takes.' },
 ];
 
-export function ResultsIntroduction({ onShowVideos }: { onShowVideos: () => void }): ReactElement {
+interface ResultsIntroductionProps {
+  project: Project;
+  onShowVideos: () => void;
+}
+
+export function ResultsIntroduction({ project, onShowVideos }: ResultsIntroductionProps): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <>
       <ScrollView
@@ -29,7 +38,8 @@ export function ResultsIntroduction({ onShowVideos }: { onShowVideos: () => void
         contentContainerClassName="grow justify-center gap-5 px-gutter py-4"
       >
         <Message
-          title="Find out which takes work"
+          artwork={isNarrowWindow ? undefined : <ProjectArtwork project={project} icon={Trophy} />}
+          title="Find your best takes"
           body="Takemix ranks your hooks and every other part by how their videos did."
         />
         <Card className="gap-4">

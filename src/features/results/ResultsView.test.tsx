@@ -20,7 +20,15 @@ describe('Results', () => {
   it('teaches the steps before any result is entered', async () => {
     await renderResults({ H1: [null] });
 
-    expect(screen.getByRole('heading', { name: 'Find out which takes work' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Find your best takes' })).toBeOnTheScreen();
+  });
+
+  it('says what to tap after "Add results to a video"', async () => {
+    await renderResults({ H1: [null] });
+
+    await pressButton('Add results to a video');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Tap a video, then Views and sales.');
   });
 
   it('names the best hook with its median and the number of videos', async () => {

@@ -43,7 +43,7 @@ export function ResultsView({ project, history, onShowVideos }: ResultsViewProps
   invariant(part, `Project ${project.id} has no parts`);
 
   if (!hasViews && !hasSales) {
-    return <ResultsIntroduction onShowVideos={onShowVideos} />;
+    return <ResultsIntroduction project={project} onShowVideos={onShowVideos} />;
   }
 
   const ranking = rankTakes(getPartTakes(project, part.id), history, metric);
@@ -78,7 +78,7 @@ export function ResultsView({ project, history, onShowVideos }: ResultsViewProps
           title={`No ${metricName} for ${part.name} yet`}
           body={`Open a posted video that has one of these takes and add its ${metricName}.`}
         >
-          <Button label="Go to videos" variant="secondary" onPress={onShowVideos} />
+          <Button label="Add results to a video" onPress={onShowVideos} />
         </MessageView>
       )}
     </>

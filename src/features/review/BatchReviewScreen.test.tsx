@@ -119,7 +119,7 @@ describe('an empty batch', () => {
   it('asks for takes when the pool is exhausted', async () => {
     await renderReview({ takeCounts: [1, 1, 1], candidateCodes: [], exportedCodes: ['H1-D1-C1'] });
 
-    expect(screen.getByText('Add takes to get new combinations.')).toBeOnTheScreen();
+    expect(screen.getByText('No new combinations left. Add takes to get more.')).toBeOnTheScreen();
   });
 });
 
@@ -162,4 +162,16 @@ describe('segment preparation', () => {
 
     expect(getAbortedFlags(services)).toEqual([true]);
   });
+});
+
+it('points to the take selection when it leaves nothing to regenerate', async () => {
+  await renderReview({
+    takeCounts: [2, 1, 1],
+    candidateCodes: ['H1-D1-C1'],
+    takeOverrides: { H1: { selection: 'pinned' } },
+  });
+
+  await pressButton('Regenerate H1-D1-C1');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Clear the take selection/);
 });

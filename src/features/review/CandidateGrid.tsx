@@ -27,7 +27,7 @@ export function CandidateGrid({ project, requestedCount }: CandidateGridProps): 
   const listRef = useRef<FlashListRef<Combination>>(null);
   const isPro = useAppState(selectIsPro);
   const missingTakeIds = useAppState((state) => state.missingTakeIds);
-  const { removeCandidate, regenerateCandidate } = useCandidateActions(project.id);
+  const { removeCandidate, regenerateCandidate } = useCandidateActions(project);
 
   const candidates = getCandidates(project);
   const exportableCandidates = getExportableCandidates(project, isPro);

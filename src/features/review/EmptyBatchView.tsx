@@ -7,7 +7,9 @@ import { MessageView } from '@/components/MessageView';
 import { getMaxBatchSize } from '@/domain/batches';
 import { PRESET_BATCH_SIZES } from '@/domain/limits';
 import type { Project } from '@/domain/model';
+import { describePoolRemedy } from '@/features/common/describePoolRemedy';
 import { formatCount } from '@/features/common/formatting';
+import { ProjectArtwork } from '@/features/common/ProjectArtwork';
 import { navigateBack } from '@/features/navigation/navigateBack';
 import { useRuntime } from '@/features/runtime/useRuntime';
 import { generateBatch } from '@/workflows/batches';
@@ -24,12 +26,12 @@ export function EmptyBatchView({ project }: { project: Project }): ReactElement 
 
   return (
     <MessageView
-      icon={LayoutGrid}
+      artwork={<ProjectArtwork project={project} icon={LayoutGrid} />}
       title="No videos in this batch"
       body={
         canGenerate
           ? 'Removed videos aren’t used up. They can appear in a new batch.'
-          : 'Add takes to get new combinations.'
+          : `No new combinations left. ${describePoolRemedy(project)}`
       }
     >
       {canGenerate && (

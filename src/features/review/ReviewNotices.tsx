@@ -4,7 +4,7 @@ import { Notice } from '@/components/Notice';
 import { getMaxBatchSize } from '@/domain/batches';
 import { getCandidates } from '@/domain/combinations';
 import type { Project } from '@/domain/model';
-import { hasTakeSelection } from '@/domain/takeSelection';
+import { describePoolRemedy } from '@/features/common/describePoolRemedy';
 import { formatCount } from '@/features/common/formatting';
 
 interface ShortfallNoticeProps {
@@ -20,11 +20,7 @@ export function ShortfallNotice({ project, requestedCount }: ShortfallNoticeProp
   return (
     <Notice
       title={`Only ${availableCount} new combinations left`}
-      message={
-        hasTakeSelection(project)
-          ? 'Clear the take selection or add takes to get more.'
-          : 'Add takes to get more.'
-      }
+      message={describePoolRemedy(project)}
       isAnnounced
       className="mx-1.5 mb-3"
     />

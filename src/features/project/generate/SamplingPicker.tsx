@@ -2,12 +2,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Pin from 'lucide-react-native/icons/pin';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Hint } from '@/components/Hint';
 import { IconTile } from '@/components/IconTile';
 import { mergeClassNames } from '@/components/mergeClassNames';
 import { Sheet } from '@/components/Sheet';
@@ -71,7 +73,13 @@ export function SamplingPicker({ project }: { project: Project }): ReactElement 
               />
             ))}
           </View>
-          <AppText variant="caption">Neither repeats a video you’ve exported.</AppText>
+          <View className="gap-2">
+            <Hint message="Neither repeats a video you’ve exported." />
+            <Hint
+              icon={Pin}
+              message="To test hooks, hold a take in each other part and choose “Use only this take”."
+            />
+          </View>
         </Sheet>
       )}
     </>

@@ -33,7 +33,7 @@ export function BatchLink({
       leading={<CardFan cardWidth={20} spread={0.36} left={left} front={front} right={right} />}
       onPress={() => router.navigate(`/project/${project.id}/review`)}
     >
-      <AppText variant="caption">Kept until you generate</AppText>
+      <AppText variant="caption">Kept until your next batch</AppText>
     </LinkRow>
   );
 }
