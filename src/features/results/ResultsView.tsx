@@ -63,7 +63,7 @@ export function ResultsView({ project, history, onShowVideos }: ResultsViewProps
       {leadingTake ? (
         <FlashList
           key={`${part.id}:${metric}`}
-          data={ranking}
+          data={ranking.filter(({ take }) => take !== leadingTake.take)}
           keyExtractor={({ take }) => take.id}
           contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom }}
           ListHeaderComponent={<LeadingTakeCard result={leadingTake} part={part} metricName={metricName} />}
