@@ -51,6 +51,9 @@ test('trimming a take', async ({ app, page, touch }) => {
 
   await page.getByRole('button', { name: 'Take options' }).tap();
   await captureScreenshot(page, 'trim-take-options');
+
+  await page.getByRole('button', { name: 'Use only this take' }).tap();
+  await captureScreenshot(page, 'trim-pinned-take');
 });
 
 test('first and last take', async ({ app, page, touch }) => {
