@@ -7,5 +7,10 @@ export default defineConfig({
   reporter: 'dot',
   projects: [{ name: 'benchmark', testDir: 'e2e/benchmark', testMatch: '*.benchmark.ts' }],
   // React's development build renders several times more slowly than the one that ships.
-  webServer: { ...previewServer, command: `${previewServer.command} --no-dev`, reuseExistingServer: false },
+  // `--no-dev` inlines the dev server's port, so Metro's cache would hold the port of an earlier run.
+  webServer: {
+    ...previewServer,
+    command: `${previewServer.command} --no-dev --clear`,
+    reuseExistingServer: false,
+  },
 });
